@@ -41,6 +41,8 @@ export interface SageOptions {
   writer: string;
   /** The `SAGE_MODEL` setting. */
   model: string | undefined;
+  /** The `EMBEDDING_MODEL` setting. In demo mode, `none` does without the embedding model. */
+  embedding?: string | undefined;
   demo: boolean;
   /** Tells the operator something, in a plain line. Never given what people write. */
   say: (line: string) => void;

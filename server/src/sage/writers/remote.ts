@@ -1,0 +1,47 @@
+import { LANGUAGES } from '@daily-wisdom/core/languages';
+import { z } from 'zod';
+import { DRAFT_JSON_SCHEMA } from '../draft';
+import { conversationFor, MAX_DRAFT_TOKENS, SAMPLING } from '../prompt';
+import type { Writer } from './writer';
+
+const completionSchema = z.object({
+  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })),
+});
+
+/** The operator's own llama-server or vLLM, which batches requests and caches prefixes itself. */
+export function remoteWriter(baseUrl: string, model: string | undefined): Writer {
+  const url = `${baseUrl.replace(/\/+$/, '')}/chat/completions`;
+  return {
+    kind: 'remote',
+    languages: LANGUAGES,
+    capacity: { writing: 16, waiting: 32 },
+    async write(brief, signal) {
+      const response = await fetch(url, {
+        method: 'POST',
+        signal,
+        // A redirect would carry what a person wrote to a server the operator did not name.
+        redirect: 'error',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({
+          model,
+          messages: conversationFor(brief),
+          stream: false,
+          max_tokens: MAX_DRAFT_TOKENS,
+          temperature: SAMPLING.temperature,
+          top_p: SAMPLING.topP,
+          chat_template_kwargs: { enable_thinking: false },
+          response_format: {
+            type: 'json_schema',
+            json_schema: { name: 'reflection', strict: true, schema: DRAFT_JSON_SCHEMA },
+          },
+        }),
+      });
+      if (!response.ok) {
+        await response.body?.cancel();
+        throw new Error(`the model server replied ${response.status}`);
+      }
+      const body: unknown = await response.json().catch(() => null);
+      return completionSchema.safeParse(body).data?.choices[0]?.message.content ?? '';
+    },
+  };
+}
