@@ -18,3 +18,6 @@ export const serviceSchema = z.object({
   providers: z.array(providerSetupSchema),
 });
 export type Service = z.infer<typeof serviceSchema>;
+
+/** The reply of `GET /health`. */
+export const healthSchema = z.object({ sage: z.enum(['local', 'remote', 'stand-in']) });

@@ -1,0 +1,85 @@
+import type { Answer, AnswerRequest } from '@daily-wisdom/core/contracts/answers';
+import { writtenTextSchema } from '@daily-wisdom/core/contracts/fields';
+import { WORRY_LENGTH } from '@daily-wisdom/core/limits';
+import { loadPassages, passageText } from '@daily-wisdom/core/passages';
+import { splitQuote } from '@daily-wisdom/core/quote';
+import { lengthProblem } from '@daily-wisdom/core/text-length';
+import type { Context } from '../../context';
+import type { UserRow } from '../../db/schema';
+import { Refusal } from '../../http/refusal';
+import type { Counsel } from '../../sage/sage';
+import { dateIn } from '../account/calendar';
+import { holding, reserve, settle, type Reservation } from './reservation';
+import { answerOf, awaitAnswer, supportAnswer } from './stored-answers';
+
+/** What a person wrote is stored only beside a finished reflection. */
+function outcomeOf(counsel: Counsel, request: AnswerRequest): Parameters<typeof settle>[2] {
+  const { guideId, language, input, mood } = request;
+  if (counsel.kind === 'failed') return { status: 'failed' };
+  if (counsel.kind === 'support') return { status: 'support', language };
+  return {
+    status: 'done',
+    guideId,
+    language,
+    input,
+    mood,
+    reflection: writtenTextSchema.parse(counsel.reflection),
+    practice: writtenTextSchema.parse(counsel.practice),
+    passageId: counsel.passage.id,
+    passageText: passageText(counsel.passage, language).text,
+    passageRef: counsel.passage.sourceRef,
+    sample: counsel.sample,
+  };
+}
+
+async function generate(
+  context: Context,
+  user: UserRow,
+  request: AnswerRequest,
+  reservation: Reservation,
+): Promise<Answer> {
+  const { id, ...worry } = request;
+  const counsel = await holding(context, reservation, () =>
+    context.sage.counsel({
+      ...worry,
+      dateKey: dateIn(user.timezone, context.now()),
+      recentPassageIds: reservation.recentPassageIds,
+    }),
+  );
+  const answer = answerOf(await settle(context, reservation, outcomeOf(counsel, request)));
+  if (counsel.kind === 'support') return supportAnswer(id, request.language);
+  if (answer) return answer;
+  throw new Refusal('answer_failed', counsel.kind === 'failed' ? { detail: counsel.detail } : {});
+}
+
+async function generateOnce(
+  context: Context,
+  user: UserRow,
+  request: AnswerRequest,
+): Promise<Answer> {
+  const reservation = await reserve(context, user.id, request.id);
+  if (reservation instanceof Refusal) throw reservation;
+  if (reservation !== 'taken') return generate(context, user, request, reservation);
+
+  const row = await awaitAnswer(context, user.id, request.id);
+  if (row?.status === 'pending') return generateOnce(context, user, request);
+  // Those who waited share the attempt's failure, and do not each start another.
+  const answer = answerOf(row);
+  if (!answer) throw new Refusal('answer_failed');
+  return answer;
+}
+
+/** Support comes before every other rule: no length, quota or paywall stands in its way. */
+export async function ask(
+  context: Context,
+  user: UserRow,
+  request: AnswerRequest,
+): Promise<Answer> {
+  const { ownWords } = splitQuote(request.input, await loadPassages(request.guideId));
+  if (ownWords && (await context.sage.needsSupport(ownWords))) {
+    return supportAnswer(request.id, request.language);
+  }
+  const problem = lengthProblem(request.input, WORRY_LENGTH);
+  if (problem) throw new Refusal(problem, { field: 'input' });
+  return generateOnce(context, user, request);
+}
