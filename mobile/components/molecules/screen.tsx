@@ -1,0 +1,57 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from '@/lib/classes';
+import { IconButton } from '../ui/icon-button';
+import { Text } from '../ui/text';
+
+interface ScreenProps {
+  title: string;
+  /** Set on every screen but the tabs, whose tab bar also keeps clear of the home bar. */
+  onBack?: () => void;
+  /** Shown at the right of the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A header over a body, inside the safe area. */
+export function Screen({ title, onBack, actions, children }: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingBottom: onBack ? bottom : 0 }}
+    >
+      <View
+        className={classes(
+          'min-h-14 flex-row items-center gap-1 border-b border-border py-1 pr-2',
+          onBack ? 'pl-2' : 'pl-5',
+        )}
+      >
+        {onBack && <IconButton glyph={ChevronLeft} label={t('common.back')} onPress={onBack} />}
+        <Text look="title" className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A body that fills the screen, and scrolls when it has more than fits. */
+export function Body(props: { className?: string; children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      contentContainerClassName={classes('grow gap-5 p-5', props.className)}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
+      {props.children}
+    </ScrollView>
+  );
+}

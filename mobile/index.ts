@@ -1,0 +1,6 @@
+import '@/shared/i18n/plural-rules';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { Root } from '@/app/root';
+
+registerRootComponent(Root);
