@@ -31,7 +31,7 @@ Settings, from the environment (* is required without --demo)
   RATE_LIMIT_PER_MINUTE   Replaces every limit that is counted by client address
   LOG_LEVEL               info, warn or error
 
-The rest, for sign-in providers and the stores, are in docs/production.md.`;
+The rest, for sign-in providers and the stores, are in docs/stores-and-sign-in.md.`;
 
 const OPTIONS = {
   demo: { type: 'boolean', default: false },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SetupError } from './setup-error';
+import { vendorSettingsSchema, type VendorSettings } from './vendors/settings';
 
 const required = { error: 'must be set, unless you ask for demo mode with --demo' };
 
@@ -52,7 +53,10 @@ const demoSchema = productionSchema.extend({
   LOG_LEVEL: shape.LOG_LEVEL.unwrap().default('warn'),
 });
 
-export type ServerSettings = z.infer<typeof demoSchema> & { demo: boolean };
+export type ServerSettings = z.infer<typeof demoSchema> & {
+  demo: boolean;
+  vendors: VendorSettings;
+};
 export type DatabaseSettings = Pick<ServerSettings, 'DATABASE_URL' | 'DATA_DIR'>;
 type Environment = Record<string, string | undefined>;
 
@@ -72,7 +76,9 @@ export function readSettings(environment: Environment, demo: boolean): ServerSet
   if (!demo && settings.SAGE === 'stand-in') {
     throw new SetupError('SAGE must name a real model: the stand-in is for --demo only');
   }
-  return { ...settings, demo };
+  const vendors = parse(vendorSettingsSchema, environment);
+  if (!demo && vendors.standInUrl) throw new SetupError('VENDOR_STAND_IN_URL is for --demo only');
+  return { ...settings, demo, vendors };
 }
 
 /** For commands that need the database and nothing else. */

@@ -10,7 +10,6 @@ import {
   smallint,
   text,
   timestamp,
-  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -86,37 +85,47 @@ export const usedNonces = pgTable('used_nonces', {
   expiresAt: timestamp(zoned).notNull(),
 });
 
-export const entitlements = pgTable(
-  'entitlements',
-  {
-    userId: uuid()
-      .primaryKey()
-      .references(() => users.id, cascade),
-    plan: text().$type<Entitlement['plan']>().notNull(),
-    status: text().$type<Entitlement['status']>().notNull(),
-    /** The end of the period that was paid for. */
-    expiresAt: timestamp(zoned).notNull(),
-    /** The end of grace, where the store names one. */
-    graceEndsAt: timestamp(zoned),
-    /** Both null for a demo subscription. */
-    store: text().$type<NonNullable<Entitlement['store']>>(),
-    originalTransactionId: text(),
-    /** When the newest event that was applied happened. Older ones change nothing. */
-    eventAt: timestamp(zoned).notNull(),
-  },
-  (table) => [unique('entitlements_purchase').on(table.store, table.originalTransactionId)],
-);
+const standing = {
+  plan: text().$type<Entitlement['plan']>().notNull(),
+  status: text().$type<Entitlement['status']>().notNull(),
+  /** The end of the period that was paid for. */
+  expiresAt: timestamp(zoned).notNull(),
+  /** The end of grace, where the store names one. */
+  graceEndsAt: timestamp(zoned),
+  /** When the store said so. Anything older changes nothing. */
+  eventAt: timestamp(zoned).notNull(),
+};
+
+/** A copy of each account's best purchase, which every request reads. */
+export const entitlements = pgTable('entitlements', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, cascade),
+  ...standing,
+  /** Both null for a demo subscription. */
+  store: text().$type<NonNullable<Entitlement['store']>>(),
+  originalTransactionId: text(),
+});
 export type EntitlementRow = typeof entitlements.$inferSelect;
 
-export const storeEvents = pgTable(
-  'store_events',
+/** One row for each of Apple's transactions, and for each of Google's purchase tokens. */
+export const purchases = pgTable(
+  'purchases',
   {
     store: text().$type<NonNullable<Entitlement['store']>>().notNull(),
-    eventId: text().notNull(),
-    seenAt: timestamp(zoned).notNull(),
+    id: text().notNull(),
+    originalTransactionId: text().notNull(),
+    /** A purchase outlives its owner, so that a new account cannot undo a refund. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    ...standing,
   },
-  (table) => [primaryKey({ columns: [table.store, table.eventId] })],
+  (table) => [
+    primaryKey({ columns: [table.store, table.id] }),
+    index().on(table.originalTransactionId),
+    index().on(table.userId),
+  ],
 );
+export type PurchaseRow = typeof purchases.$inferSelect;
 
 /** One row for each request that reserved quota. */
 export const answers = pgTable(

@@ -1,12 +1,19 @@
-import { and, lt } from 'drizzle-orm';
+import { and, isNull, lt } from 'drizzle-orm';
+import { after, DAY_MS } from '../durations';
 import type { Database } from './database';
-import { requestCounts, sessions, signInCodes, usedNonces } from './schema';
+import { purchases, requestCounts, sessions, signInCodes, usedNonces } from './schema';
+
+/** Longer than any plan, so that a refund is remembered for as long as its period would have run. */
+const KEEP_UNOWNED_MS = 400 * DAY_MS;
 
 /** Removes rows whose time has passed. No rule depends on it: each checks the time itself. */
 export async function sweepExpired(db: Database, now: Date): Promise<void> {
   await db.delete(requestCounts).where(lt(requestCounts.windowEndsAt, now));
   await db.delete(sessions).where(lt(sessions.expiresAt, now));
   await db.delete(usedNonces).where(lt(usedNonces.expiresAt, now));
+  await db
+    .delete(purchases)
+    .where(and(isNull(purchases.userId), lt(purchases.expiresAt, after(now, -KEEP_UNOWNED_MS))));
   await db
     .delete(signInCodes)
     .where(and(lt(signInCodes.windowEndsAt, now), lt(signInCodes.expiresAt, now)));

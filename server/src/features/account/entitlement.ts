@@ -3,7 +3,7 @@ import { GRACE_DAYS } from '@daily-wisdom/core/limits';
 import type { EntitlementRow } from '../../db/schema';
 import { after, DAY_MS } from '../../durations';
 
-function accessEndsAt({ status, expiresAt, graceEndsAt }: EntitlementRow): Date {
+export function accessEndsAt({ status, expiresAt, graceEndsAt }: EntitlementRow): Date {
   if (status !== 'grace') return expiresAt;
   const latest = after(expiresAt, GRACE_DAYS * DAY_MS);
   return graceEndsAt && graceEndsAt < latest ? graceEndsAt : latest;

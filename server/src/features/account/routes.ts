@@ -1,6 +1,7 @@
 import { accountSchema, settingsSchema } from '@daily-wisdom/core/contracts/account';
 import type { Context } from '../../context';
 import { NO_CONTENT, type Api } from '../../http/api';
+import { revokeAppleTokens } from '../providers/apple-tokens';
 import { accountOf } from './account';
 import { deleteAccount } from './deletion';
 import { changeSettings } from './users';
@@ -33,7 +34,8 @@ export function accountRoutes(api: Api, context: Context): void {
   api.delete(
     '/me',
     { schema: { summary: 'Erase the account and all its data', response: NO_CONTENT } },
-    async ({ member }, reply) => {
+    async ({ member, log }, reply) => {
+      await revokeAppleTokens(context, member.user.id, log);
       await deleteAccount(context, member.user);
       return reply.code(204).send(null);
     },

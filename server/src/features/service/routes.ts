@@ -3,6 +3,7 @@ import { healthSchema, serviceSchema } from '@daily-wisdom/core/contracts/servic
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { Refusal } from '../../http/refusal';
+import { providerSetups } from '../providers/setups';
 
 export function serviceRoutes(api: Api, context: Context): void {
   const { db, sage, settings } = context;
@@ -29,7 +30,7 @@ export function serviceRoutes(api: Api, context: Context): void {
       demo: settings.demo,
       printsCodes: !settings.SMTP_URL,
       answerTimeLimitMs: sage.status().timeLimitMs,
-      providers: [],
+      providers: providerSetups(settings.vendors),
     }),
   );
 }
