@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import { PRODUCT_IDS } from '@daily-wisdom/core/contracts/billing';
 import type { Context } from '../../context';
@@ -64,8 +65,14 @@ function reportOf(id: string, subscription: PlaySubscription, eventAt: Date): St
 
 interface GooglePlay {
   /** Resolves to the account that owns the purchase. */
-  redeem(purchaseToken: string, claimantId: string): Promise<string | null>;
+  redeem(purchaseToken: string, claimantId: string, log: FastifyBaseLogger): Promise<string | null>;
   hear(authorization: string | undefined, data: string): Promise<void>;
+}
+
+interface Recorded {
+  report: StoreReport;
+  subscription: PlaySubscription;
+  ownerId: string | null;
 }
 
 export function googlePlay(context: Context, setup: PlaySetup): GooglePlay {
@@ -73,36 +80,34 @@ export function googlePlay(context: Context, setup: PlaySetup): GooglePlay {
   const readToken = idTokenReader(context, 'google');
 
   /** Asks Google how a purchase stands, and records that. Null if it is no purchase of Premium. */
-  async function settle(
-    token: string,
-    claimantId?: string,
-  ): Promise<{ ownerId: string | null; replaced?: string } | null> {
+  async function record(token: string, claimantId?: string): Promise<Recorded | null> {
     // Taken before asking, so that a slow reply cannot overwrite a later one.
     const askedAt = context.now();
     const subscription = await play.subscription(token);
     const report = subscription && reportOf(token, subscription, askedAt);
     if (!report) return null;
-    const ownerId = await recordPurchase(context, report, claimantId);
+    return { report, subscription, ownerId: await recordPurchase(context, report, claimantId) };
+  }
+
+  async function followUp({ report, subscription, ownerId }: Recorded): Promise<void> {
+    // A change of plan ends the purchase before it, which may get no notice of its own.
+    if (subscription.linkedPurchaseToken) await record(subscription.linkedPurchaseToken);
     // Google refunds what is not acknowledged in three days, which is right if no one received it.
     const awaited = subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
     if (awaited && ownerId && report.status !== 'expired') {
-      await play.acknowledge(PRODUCT_IDS[report.plan], token);
+      await play.acknowledge(PRODUCT_IDS[report.plan], report.id);
     }
-    return { ownerId, replaced: subscription.linkedPurchaseToken };
-  }
-
-  /** A change of plan ends the purchase before it, which may get no notice of its own. */
-  async function settleWithReplaced(token: string, claimantId?: string): ReturnType<typeof settle> {
-    const settled = await settle(token, claimantId);
-    if (settled?.replaced) await settle(settled.replaced);
-    return settled;
   }
 
   return {
-    redeem: async (purchaseToken, claimantId) => {
-      const settled = await settleWithReplaced(purchaseToken, claimantId);
-      if (!settled) throw new Refusal('purchase_invalid');
-      return settled.ownerId;
+    redeem: async (purchaseToken, claimantId, log) => {
+      const recorded = await record(purchaseToken, claimantId);
+      if (!recorded) throw new Refusal('purchase_invalid');
+      // Premium is granted by now. Google's notice, which may be racing this call, tries again.
+      await followUp(recorded).catch((err) =>
+        log.warn({ err }, 'a purchase is not acknowledged yet'),
+      );
+      return recorded.ownerId;
     },
 
     hear: async (authorization, data) => {
@@ -112,7 +117,8 @@ export function googlePlay(context: Context, setup: PlaySetup): GooglePlay {
         throw new Refusal('unauthorized');
       }
       const purchaseToken = purchaseTokenIn(data);
-      if (purchaseToken) await settleWithReplaced(purchaseToken);
+      const recorded = purchaseToken && (await record(purchaseToken));
+      if (recorded) await followUp(recorded);
     },
   };
 }

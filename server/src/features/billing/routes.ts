@@ -25,11 +25,11 @@ export function billingRoutes(api: Api, context: Context): void {
         response: { 200: accountSchema },
       },
     },
-    async ({ member: { user }, body }) => {
+    async ({ member: { user }, body, log }) => {
       const store = stores[body.store];
       if (!store) throw new Refusal('unavailable');
-      if ((await store.redeem(body.proof, user.id)) !== user.id)
-        throw new Refusal('purchase_taken');
+      const ownerId = await store.redeem(body.proof, user.id, log);
+      if (ownerId !== user.id) throw new Refusal('purchase_taken');
       return accountOf(context, await loadMember(context.db, user.id));
     },
   );
