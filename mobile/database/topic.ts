@@ -26,5 +26,5 @@ export function persistedTopic<T extends object>(
 ): Observable<T> {
   const topic$ = observable<object>(readTopic(store(), name, defaults));
   topic$.onChange(({ value }) => store().set(name, JSON.stringify(value)));
-  return topic$ as Observable<T>;
+  return topic$ as unknown as Observable<T>;
 }

@@ -12,6 +12,7 @@ export const device$ = persistedTopic<DeviceState>(
     guideId: 'buddha',
     guestDaysUsed: [],
     helpRegion: null,
+    notificationsAsked: false,
     lastReminderTap: null,
   }),
 );

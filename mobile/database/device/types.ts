@@ -10,6 +10,7 @@ export interface DeviceState {
   guestDaysUsed: string[];
   /** Null until the person picks one; the phone's region stands in. */
   helpRegion: HelpRegion | null;
+  notificationsAsked: boolean;
   /** When the reminder that was last tapped had been delivered. */
   lastReminderTap: number | null;
 }

@@ -7,6 +7,7 @@ const STYLES = {
   weekday: { weekday: 'long' },
   day: { month: 'short', day: 'numeric' },
   date: { year: 'numeric', month: 'long', day: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
   moment: { month: 'long', day: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -19,7 +20,7 @@ export function formatDate(date: Date, style: keyof typeof STYLES, language: Lan
     formatters.get(key) ??
     new Intl.DateTimeFormat(LANGUAGE_DETAILS[language].tag, {
       ...STYLES[style],
-      ...(style === 'moment' && { hourCycle: uses24HourClock() ? 'h23' : 'h12' }),
+      ...('hour' in STYLES[style] && { hourCycle: uses24HourClock() ? 'h23' : 'h12' }),
     });
   formatters.set(key, formatter);
   return formatter.format(date);

@@ -10,8 +10,8 @@ const DAILY_WORD = 'daily-word';
 
 function permissionOf(status: Notifications.NotificationPermissionsStatus): Permission {
   if (status.granted) return 'granted';
-  // Android reports "denied" before it has ever asked; only `canAskAgain` tells the two apart.
-  return status.canAskAgain ? 'unasked' : 'denied';
+  // Android 13 reports "denied, can ask again" both before it has asked and after one refusal.
+  return status.canAskAgain && !device$.notificationsAsked.peek() ? 'unasked' : 'denied';
 }
 
 async function ensureChannel(): Promise<void> {
@@ -47,7 +47,9 @@ export function platformReminders(): Reminders {
       // Android 13 shows no prompt until the app has a channel.
       await ensureChannel();
       const ios = { allowAlert: true, allowSound: true, allowBadge: false };
-      return permissionOf(await Notifications.requestPermissionsAsync({ ios }));
+      const status = await Notifications.requestPermissionsAsync({ ios });
+      device$.notificationsAsked.set(true);
+      return permissionOf(status);
     },
     // A daily trigger reads the phone's own clock, so the zone needs no converting.
     schedule: async (time, _timezone, wording) => {

@@ -1,4 +1,3 @@
-/** `unasked` also covers a refusal after which the system would still ask again. */
 export type Permission = 'granted' | 'denied' | 'unasked';
 
 export interface ReminderWording {
