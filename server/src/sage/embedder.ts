@@ -28,7 +28,7 @@ function windowsOf<T>(tokens: T[]): T[][] {
 /** Multilingual E5 on a thread of its own, downloaded on first use. */
 export async function loadEmbedder(
   say: (line: string) => void,
-  signal?: AbortSignal,
+  signal = new AbortController().signal,
 ): Promise<LoadedEmbedder> {
   const modelPath = await obtainModel(EMBEDDING_MODEL, { say, signal });
   const model = await (await llamaRuntime()).loadModel({ modelPath, gpuLayers: 0 });

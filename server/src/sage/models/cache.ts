@@ -5,7 +5,7 @@ import envPaths from 'env-paths';
 import { lock } from 'proper-lockfile';
 import type { HubModel } from './catalogue';
 import { writeGguf } from './convert/write-gguf';
-import { download, type Errand } from './download';
+import { download, verify, type Errand } from './download';
 
 export function modelsFolder(): string {
   return join(envPaths('daily-wisdom', { suffix: '' }).cache, 'models');
@@ -25,7 +25,8 @@ async function fetchInto(folder: string, model: HubModel, errand: Errand): Promi
   let last = '';
   for (const [name, sha256] of Object.entries(files)) {
     const uri = `${hub}/${repository}/resolve/${revision}/${name}`;
-    last = await download({ uri, label: repository, folder, name, sha256 }, errand);
+    last = await download({ uri, label: repository, folder, name }, errand);
+    await verify(last, sha256, errand);
   }
   if (!layout) return last;
 

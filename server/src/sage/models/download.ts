@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { createModelDownloader } from 'node-llama-cpp';
+import { resolveModelFile } from 'node-llama-cpp';
 
 export interface Errand {
   say: (line: string) => void;
-  signal?: AbortSignal | undefined;
+  signal: AbortSignal;
 }
 
 const BAR_STEPS = 10;
@@ -31,22 +32,24 @@ function progressLines(
 
 /** Downloads a file, or the rest of one that was cut short, and returns its path. */
 export async function download(
-  file: { uri: string; label: string; folder: string; name?: string; sha256?: string },
+  file: { uri: string; label: string; folder: string; name?: string },
   { say, signal }: Errand,
 ): Promise<string> {
-  const downloader = await createModelDownloader({
-    modelUri: file.uri,
-    dirPath: file.folder,
+  return resolveModelFile(file.uri, {
+    directory: file.folder,
     fileName: file.name,
+    cli: false,
     deleteTempFileOnCancel: false,
     onProgress: progressLines(file.label, say),
+    signal,
   });
-  const path = await downloader.download({ signal });
-  if (!file.sha256) return path;
+}
 
+/** Removes a file that is not the pinned one, so that the next start downloads it afresh. */
+export async function verify(path: string, sha256: string, { signal }: Errand): Promise<void> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(path, { highWaterMark: 1 << 20 }), hash, { signal });
-  if (hash.digest('hex') === file.sha256) return path;
+  if (hash.digest('hex') === sha256) return;
   await rm(path);
-  throw new Error(`${file.name} does not match its checksum`);
+  throw new Error(`${basename(path)} does not match its checksum`);
 }

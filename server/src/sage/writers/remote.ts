@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@daily-wisdom/core/languages';
 import { z } from 'zod';
-import { DRAFT_JSON_SCHEMA } from '../draft';
-import { conversationFor, MAX_DRAFT_TOKENS, SAMPLING } from '../prompt';
+import { DRAFT_JSON_SCHEMA } from '../checks/draft';
+import { MAX_DRAFT_TOKENS, openingFor, requestFor, SAMPLING } from '../prompt/conversation';
 import type { Writer } from './writer';
 
 const completionSchema = z.object({
@@ -24,7 +24,7 @@ export function remoteWriter(baseUrl: string, model: string | undefined): Writer
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({
           model,
-          messages: conversationFor(brief),
+          messages: [...openingFor(brief.guideId), requestFor(brief)],
           stream: false,
           max_tokens: MAX_DRAFT_TOKENS,
           temperature: SAMPLING.temperature,

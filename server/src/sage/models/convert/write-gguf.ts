@@ -58,7 +58,7 @@ export async function writeGguf(
   weightsPath: string,
   layout: Layout,
   target: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<void> {
   const weights = await open(weightsPath);
   try {

@@ -1,0 +1,45 @@
+import type { ByLanguage, Language } from '@daily-wisdom/core/languages';
+
+interface Writing {
+  /** Its own letters and marks, as ranges in a grammar's character class. */
+  letters: string;
+  /** What ends a sentence. Thai has nothing. */
+  stops?: string;
+  spaced?: true;
+}
+
+const LATIN = { letters: 'A-Za-zÀ-ÖØ-öø-ÿ', stops: '.?', spaced: true } as const;
+const HAN = '\\u4E00-\\u9FFF';
+
+const WRITING: ByLanguage<Writing> = {
+  ko: { letters: '가-힣', stops: '.?', spaced: true },
+  en: LATIN,
+  ja: { letters: `${HAN}ぁ-ゖァ-ヺー々`, stops: '。？' },
+  zh: { letters: HAN, stops: '。？' },
+  es: { ...LATIN, letters: `${LATIN.letters}¿` },
+  pt: LATIN,
+  hi: { letters: '\\u0900-\\u0963', stops: '।?', spaced: true },
+  th: { letters: '\\u0E01-\\u0E4E' },
+  vi: { ...LATIN, letters: `${LATIN.letters}\\u0102-\\u01B0\\u1EA0-\\u1EF9` },
+};
+
+/** Any language may hold a name in Latin letters. No quotation mark is among these. */
+const SHARED = "A-Za-z0-9 ,;:'’%$、，；：・\\x2D";
+
+/** How every draft starts. It is read as part of the prompt, which is faster than writing it. */
+export function draftStart(judgesCrisis: boolean): string {
+  return judgesCrisis ? '{"crisis":' : '{"crisis": false, "reflection": "';
+}
+
+/**
+ * The GBNF grammar for the rest of a draft: three or four sentences and then one, in the
+ * language's own script. A raised crisis flag ends the draft at once.
+ */
+export function draftGrammar(language: Language, judgesCrisis: boolean): string {
+  const { letters, stops, spaced } = WRITING[language];
+  const flagged = String.raw`" true}" | " false, \"reflection\": \"" answer`;
+  const more = stops ? `(${spaced ? '" " ' : ''}sentence){2,3}` : '';
+  return String.raw`root ::= ${judgesCrisis ? flagged : 'answer'}
+answer ::= sentence ${more} "\", \"practice\": \"" sentence "\"}"
+sentence ::= [${letters}] [${letters}${SHARED}]+ ${stops ? `[${stops}]` : ''}`;
+}
