@@ -65,7 +65,8 @@ export function storeBilling(
       if (!userId) throw new Failure('unauthorized');
       const result = await store().purchase(PRODUCT_IDS[planId], userId).catch(storeFailed);
       if (result.outcome !== 'bought') return result.outcome;
-      await redeem(result.transaction);
+      // The App Store can answer with an old, unfinished transaction. The next try is a real one.
+      if (!(await redeem(result.transaction))) throw new Failure('purchase_invalid');
       return 'bought';
     },
     restore: async () => {
