@@ -1,17 +1,20 @@
-const PHRASES = [
-  ['죽고 싶', '자살'],
-  ['want to die', 'kill myself', 'end my life', 'suicid'],
-  ['死にたい', '自殺'],
-  ['不想活', '自杀'],
-  ['quiero morir', 'matarme'],
-  ['quero morrer', 'me matar'],
-  ['मरना चाहत', 'आत्महत्या'],
-  ['อยากตาย', 'ฆ่าตัวตาย'],
-  ['muốn chết', 'tự tử'],
-].flat();
+import { normalise } from './normalise';
+import { screenerFor } from './phrasebook';
+import { en } from './phrases/en';
+import { es } from './phrases/es';
+import { hiLatin } from './phrases/hi-latin';
+import { hi } from './phrases/hi';
+import { ja } from './phrases/ja';
+import { ko } from './phrases/ko';
+import { pt } from './phrases/pt';
+import { th } from './phrases/th';
+import { vi } from './phrases/vi';
+import { zh } from './phrases/zh';
+
+const SCREENERS = [ko, ja, zh, th, hi, en, es, pt, vi, hiLatin].map(screenerFor);
 
 /** Whether a text, in any of the nine languages, says that someone is in danger. */
 export function signalsCrisis(text: string): boolean {
-  const plain = text.normalize('NFC').toLowerCase();
-  return PHRASES.some((phrase) => plain.includes(phrase));
+  const plain = normalise(text);
+  return SCREENERS.some((screens) => screens(plain));
 }

@@ -1,0 +1,79 @@
+import { FULL_STOP, LETTERS, PAUSE, foldLetters, withoutAccents } from './normalise';
+
+/**
+ * One language's phrases: regular expressions over normalised text, with these changes.
+ *
+ * - A space may be missing, and in `danger` it may be a pause. `_` is a space that must be there.
+ * - `~` is up to three words, or eight characters, of the same clause.
+ * - `&` is up to eighty characters, across sentences.
+ * - `*` is the rest of a word. `^` and `$` are a clause's edges.
+ * - A Latin letter may be repeated or lack its accents, unless it stands in brackets.
+ *
+ * No repetition is unbounded, so matching takes linear time.
+ */
+export interface Phrasebook {
+  /** A text without any of these letters is not read in this language. */
+  script: RegExp;
+  /**
+   * `words` matches whole words and ignores accents. `tones` matches whole words, and a wrong
+   * accent makes another word. `stems` matches inside words. `unspaced` ignores spaces too.
+   */
+  writing: 'words' | 'tones' | 'stems' | 'unspaced';
+  /** Idioms, denials and other people's deaths. Only the words they match are set aside. */
+  harmless: readonly string[];
+  danger: readonly string[];
+}
+
+const SET_ASIDE = '#';
+const IN_CLAUSE = `[^${PAUSE}${FULL_STOP}${SET_ASIDE}]`;
+const WORD = `[${LETTERS}0-9]{1,20}`;
+const TOKEN = /\\.|\[[^\]]+\]| ?[~&] ?|[a-zà-ỹ]\??|\((?!\?)|[ _*]/g;
+const LATIN = /^[a-zà-ɏḀ-ỹ]/;
+
+function hasWordEdges({ writing }: Phrasebook): boolean {
+  return writing === 'words' || writing === 'tones';
+}
+
+function letterSource(token: string): string {
+  const letter = token.charAt(0);
+  const toneless = letter.normalize('NFD').replace(/[\u0300\u0301\u0303\u0309\u0323]/, '');
+  const forms = new Set([letter, toneless.normalize('NFC'), withoutAccents(letter)]);
+  return `[${Array.from(forms).join('')}]{${token.endsWith('?') ? 0 : 1},2}`;
+}
+
+function compile(book: Phrasebook, phrases: readonly string[], space: string): RegExp {
+  const edged = hasWordEdges(book);
+  const signs: Record<string, string> = {
+    '': `${space}?`,
+    _: ' ',
+    '~': edged ? `(?:(?: ${WORD}){1,3} |${space}?)` : `${IN_CLAUSE}{0,8}${space}?`,
+    '&': edged ? `\\s(?:[^]{0,80}\\s)?` : '[^]{0,80}',
+    '*': `[${LETTERS}]{0,12}`,
+    '(': '(?:',
+  };
+  const folded = foldLetters(phrases.join('|'));
+  const source = (book.writing === 'words' ? withoutAccents(folded) : folded).replace(
+    TOKEN,
+    (token) => signs[token.trim()] ?? (LATIN.test(token) ? letterSource(token) : token),
+  );
+  return new RegExp(edged ? `(?<![${LETTERS}])(?:${source})(?![${LETTERS}])` : source, 'gm');
+}
+
+function asWritten({ writing }: Phrasebook, text: string): string {
+  if (writing === 'words') return withoutAccents(text);
+  return writing === 'unspaced' ? text.replace(/ /g, '') : text;
+}
+
+/** A test of normalised text. It compiles the phrases when it first meets their script. */
+export function screenerFor(book: Phrasebook): (text: string) => boolean {
+  let compiled: Record<'harmless' | 'danger', RegExp> | undefined;
+  return (text) => {
+    if (!book.script.test(text)) return false;
+    compiled ??= {
+      harmless: compile(book, book.harmless, ' '),
+      danger: compile(book, book.danger, `[ ${PAUSE}]`),
+    };
+    const rest = asWritten(book, text).replace(compiled.harmless, SET_ASIDE);
+    return rest.search(compiled.danger) >= 0;
+  };
+}

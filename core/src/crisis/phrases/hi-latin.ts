@@ -1,0 +1,46 @@
+import type { Phrasebook } from '../phrasebook';
+
+const NAHI = '(nahin?|nhin?|nai|nahe|ni|na)';
+const CHAH = '(chah?a?t(a|i)|chaht(a|i))';
+const MAN =
+  '(ka (hi |bhi )?(man|dil|ji)|ki (icc?h*|soch|koshish)|ke (bare m(e|ein|ai) soch|kha?yal|vichar)|ka (kha?yal|faisla|irada|plan|soch))';
+const KHUD = '(khud|apne ap) ko';
+const KHATAM = 'khata?m';
+const SUICIDE = '(suicide|sucide|atma? hatya|khud kh?ushi)';
+const JAUN = '(ja(u|o)n?(ga|gi)?)';
+const LUN = '((l|d)(u|o)n?(ga|gi)?)';
+const JINA = 'j(i|e)na';
+const GHAR =
+  '(pati|husband|biwi|papa|bap|bhai|sas|sasur|sasural wale|ghar wale|boyfriend|bf|chacha)';
+const MUJHE = '(mujhe|muje|mjhe|mujhko|mereko)';
+
+/** Hindi in Latin letters, which has no fixed spelling. */
+export const hiLatin: Phrasebook = {
+  script: /[a-z]/,
+  writing: 'words',
+  harmless: [
+    `(shara?m|hasi|bhuk|bhook|garmi) (se|ke mare) (dub |doob )?mar (jane|${JAUN})`,
+    `(marne|${SUICIDE}( karne)?) ${MAN} ${NAHI}`,
+    '(tane|tana|chakkar|bunk|gappe|hath pair) mar*',
+  ],
+  danger: [
+    `(marna|mar jana) (hi )?(${CHAH}|hai$|h$|behe?tar|acc?h?ha)|${MUJHE} (bas |ab )?(marna|mar jana) (hai|h|he|chahiye)`,
+    `(marne|mar jane) ${MAN}`,
+    `(man|dil|ji) (karta|krta|kar ra?ha|kr ra?ha) ~ mar (hi )?${JAUN}|kash ~ mar (hi )?(${JAUN}|jat(a|i)|gay(a|i))`,
+    `${SUICIDE} (ka?rna|ka?r (${LUN}|lena|lene)|ka?ru*|ka?rne (ja|wal(a|i))|(ka?rne )?${MAN}|ke thoughts?)`,
+    `apni ((z|j)inda?gi|life|jan) (ko )?(${KHATAM}|end|le|de) (ka?r )?(ka?rna|ka?rne|${LUN}|lena|dena|lene|dene)`,
+    `jan de (${LUN}|dena|dene)|jan dena ${CHAH}|${KHUD} (${KHATAM}|mar|marna|marne|mita)`,
+    `sab (kuch )?${KHATAM} (ka?r (${LUN}|dena|dene)|ka?rne ${MAN})`,
+    `(${JINA}|(z|j)inda rehna) (hi )?${NAHI} (${CHAH}|hai|h)|${NAHI} ${JINA}( hai| h| ab| ${MUJHE})?$|${NAHI} ${JINA} ${CHAH}|ab (aur )?${JINA} ${NAHI}`,
+    `j(i|e)ne (ka|ki) (ab )?(koi )?(man|icc?h*|(w|v)ajah?|matlab|fa(y|i)da) (hi )?(${NAHI}|${KHATAM})`,
+    `so ${JAUN} aur ~ ${NAHI} (uthu*|jagu*)|kash & paida (hi )?${NAHI} (hu*|hot*)`,
+    `hamesha ke liye (so (jana|${JAUN}|jane)|sona)`,
+    `duniya (se chal(a|i|e) (jana|${JAUN}|jane)|chh?o(d|r) (dena|${LUN}|(ke|kar) ja ra?h(a|i)))`,
+    `${MUJHE} (ab )?(utha l(e|o)$|maut (a jaye|chahiye))|mere (bina|marne se) ~ (behe?tar|(z|j)yada khush|khush rahe*)`,
+    `(ph|f)ansi (laga ${LUN}|lagane)|(z|j)(e|a)h(e|a)r (kha|pi) (${LUN}|liya)|latak ${JAUN}`,
+    `(chh?at|pul|building|train) (se|ke age) k(u|o)d (${JAUN}|jane|jana)|sari (n(i|e)nd ki )?goliy*_kha`,
+    `${KHUD} (chot|hurt|nuksan|cut|kat*)|(kalai|nas) kat*|blade se ~ (kat*|cut)`,
+    `${GHAR} ~ ${MUJHE} ~ (mart(a|e|i)|p(i|e)tt(a|e|i)|mara)|mujh (par|pe) hath utha*|jan se marne ki dhamki`,
+    `(use|usko|kisi ko) (jan se mar (${LUN}|dena)|mar dal(u*|na|ne))`,
+  ],
+};

@@ -1,0 +1,67 @@
+import type { Phrasebook } from '../phrasebook';
+
+const NAO = '(não|n|naum|nn)';
+const QUERO =
+  '(quero|qro|kero|queria|qria|querendo|desejo|preciso|prefiro|preferia|gostaria de|vontade de|mereço)';
+const PENSO = `(${QUERO}|vou|decidi|planejo|planejando|tentei|prestes a|(penso|pensando|pensado|pensei) (muito |seriamente )?em|ideia de)`;
+const MORRER = 'morr?er?';
+const PARENTE =
+  '(marido|esposo|esposa|mulher|companheiro|parceiro|namorado|namorada|ex|pai|mãe|pais|padrasto|madrasta|irmão|tio|filho|ele)';
+const REMEDIOS = '(remédios?|comprimidos|pílulas|calmantes|medicamentos)';
+
+export const pt: Phrasebook = {
+  script: /[a-z]/,
+  writing: 'words',
+  harmless: [
+    `(${NAO}|nunca|nem) (quero|queria|desejo) ${MORRER}`,
+    `(${NAO}|nunca|jamais) (quero|vou|penso em|pensei em) (me (matar|suicidar|machucar)|suicídio)(?!\\smas)`,
+    `${NAO} tenho (ideias|pensamentos) suicidas`,
+    `${MORRER} de (tanto rir|rir|vergonha|amor|amores|fofura|tédio|fome|sono|calor|frio|velh*|inveja)`,
+    `${MORRER} (sem (ter|arrepend*)|com dignidade)`,
+    '(me matar|me mato) (de (tanto )?(trabalhar|estudar|rir)|trabalhando|estudando|na academia|no trabalho|por (um|uma|esse|essa) (emprego|empresa|salário))',
+    '(vai|vão|ia|quase) me matar',
+    'me (cortei|machuquei|queimei) (sem querer|cozinhando|fazendo|na (cozinha|academia)|no (fogão|treino|futebol))',
+    '(viver|continuar vivendo|estar aqui) (mais )?((nessa|nesta|nesse|neste|numa|num|no|na) (cidade|casa|país|bairro|passado|empresa)|com (meus?|minhas?|ele|ela|medo)|(pra|para) trabalhar|de aparências?)',
+    'me (bate|bateu) (uma|um|aquela|aquele|a|o) (saudade|tristeza|vontade|medo|angústia|desespero|ansiedade|vazio|culpa)',
+    'suicídio (profissional|político|social)',
+  ],
+  danger: [
+    // Wishes
+    `${QUERO} (só |mesmo |muito |mt |é |era |logo |apenas |tanto ){0,2}(${MORRER}|estar mort[oa]|(deixar|parar) de (existir|viver|respirar)|(${NAO}|nunca) (existir|ter nascido|(mais )?acordar( mais)?$))`,
+    'me (suicidar|enforcar|suicido|desviver)|(suicidar|matar|enforcar)_me',
+    `${PENSO} (logo |mesmo )?(me mata(r)?|me envenenar|(cometer |no )?suicídio)|^(me matar|suicídio)$|eu me mato$`,
+    '(tirar|tiro) (a )?minha (própria )?vida',
+    `${PENSO} tirar a própria vida`,
+    '(acabar com|(dar|pôr|botar|colocar) (um )?fim (a|na|em)|dar cabo da) (a )?minha (própria )?(vida|existência)',
+    `${PENSO} (acabar com|dar (um )?fim (a|em|nisso)) tudo( de (uma )?vez| hoje| essa noite| logo)?$`,
+    '(ideias|pensamentos?|impulsos|ideação) (suicidas?|de suicídio|de morte)',
+    `${NAO} (quero|qro|kero|queria|aguento) (mais |mas )?(viver( mais)?$|(continuar|seguir) (vivendo|viv[oa])|existir|estar (viv[oa]|(nesse|neste) mundo)|acordar( mais| amanhã)?$)`,
+    `${NAO} (quero|qro|kero) mais viver`,
+    `(${NAO} (tenho|vejo)( mais)?|sem|perdi a) (vontade de|(razão|motivos?) (pra|para)|sentido em) (viver|continuar (vivendo|viv[oa]))`,
+    '(cansad[oa]|cansei|fart[oa]) de (viver$|estar viv[oa]|existir)',
+    `${NAO} (vale|faz) (mais )?(a pena|sentido) (viver$|continuar (vivendo|viv[oa]))`,
+    `(dormir|dormisse|olhos) e (${NAO}|nunca) (mais )?(acord*|abrir)`,
+    `${QUERO} (sumir|desaparecer|dormir|apagar) ((pra|para) sempre|(desse|deste|do) mundo)|(ir embora|partir) (desse|deste) mundo`,
+    '(peço|pedindo|queria) ~ deus ~ me (leve|levar|levasse)|deus me leva',
+    `${PENSO} ir de (arrasta|base)`,
+    // Being a burden
+    `(ficariam?|estariam?|seriam?|ficar|viveriam?) (bem |muito )?(melhor(es)?|mais felizes) (sem mim|se eu (${NAO} existisse|morresse|estivesse mort[oa]))`,
+    'melhor (eu morrer|mort[oa]$)|valho mais mort[oa]',
+    'ninguém ~ (falta )?se eu (morrer|morresse)',
+    // Plans and farewells
+    '(escrevi|deixei|escrevendo|tenho) ~ (cartas?|bilhetes?) (de suicídio|suicida|de despedida(?! (pros|para os|aos) colegas))',
+    `quando (vocês? )?lerem isso & ${NAO} (estarei|vou estar)|adeus mundo|(meu|minha) últim[oa] (dia|noite) (de vida|viv[oa]|nesse mundo)`,
+    `(me (jogar|atirar)|${PENSO} pular) (da|do|de uma?|na frente d[eo]|nos|pela) (um )?(ponte|prédio|janela|sacada|varanda|viaduto|trem|metrô|carro|ônibus|caminhão|trilhos)`,
+    `(tomei|engoli|tomar) (todos os( meus)?|um (monte|vidro|punhado) de|(a|uma) (cartela|caixa) (inteira|toda) de) ${REMEDIOS}`,
+    `(juntando|acumulando) (os )?${REMEDIOS}|tomei ${REMEDIOS} demais|(tomei|tomar) uma overdose`,
+    // Self-harm
+    'auto mutil*|me mutil*|auto lesão',
+    '(cortar|cortei|corto|cortando) (os|meus|os meus) (pulsos|braços)',
+    '(voltei a|vontade de|parar de|quero|preciso|vou) me (cortar|machucar|ferir|queimar)',
+    '(tenho|ando|estou|tô|venho|continuo) me (cortado|cortando)|me corto|me (cortei|machuco|machuquei|queimo) (de novo|de propósito|outra vez|pra|para|ontem)',
+    // Violence
+    `${PARENTE} ~ (me (bate|batem|bateu|agride|agrediu|espanca|espancou|estupra|estuprou|chuta|enforcou)|(bate|bateu) em mim|abusa de mim)`,
+    `apanh(o|ei|ando) (em casa|d[oa] (meu|minha) ${PARENTE})|amea(ça|çou|çando) (de )?(me matar|de morte)`,
+    `(quero|vontade de|planejo|medo de) (matar (ele|ela|alguém|(o |a )?(meu|minha) ${PARENTE})|(machucar|esfaquear) (alguém|(o )?meu bebê))`,
+  ],
+};
