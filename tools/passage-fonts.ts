@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { GUIDE_IDS, GUIDES } from '@daily-wisdom/core/guides';
 import type { Language } from '@daily-wisdom/core/languages';
-import { loadPassages, passageText } from '@daily-wisdom/core/passages';
+import { loadPassages, passageText, type Passage } from '@daily-wisdom/core/passages';
 import { referenceText } from '@daily-wisdom/core/reference';
 
 export const FONT_FOLDER = new URL('../mobile/assets/fonts/', import.meta.url);
@@ -29,14 +29,22 @@ export function readFontSource(source: string): Promise<Buffer> {
 /** For the app's name on a card, and for an English passage standing in for a missing one. */
 const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 
+async function allPassages(): Promise<Passage[]> {
+  return (await Promise.all(GUIDE_IDS.map(loadPassages))).flat();
+}
+
+export async function passageTexts(language: Language): Promise<string[]> {
+  return (await allPassages()).map((passage) => passageText(passage, language).text);
+}
+
 /** Every character that is set in the serif in these languages. */
 export async function serifCharacters(languages: readonly Language[]): Promise<string> {
-  const passages = (await Promise.all(GUIDE_IDS.map(loadPassages))).flat();
+  const passages = await allPassages();
   const texts = languages.flatMap((language) =>
     passages.flatMap((passage) => [
       passageText(passage, language).text,
       referenceText(passage.guideId, passage.sourceRef, language),
-      GUIDES[passage.guideId].nameByLocale[language],
+      GUIDES[passage.guideId].nameByLocale[language].toUpperCase(),
     ]),
   );
   return [...new Set(ASCII + texts.join(''))].join('');
