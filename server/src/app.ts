@@ -3,7 +3,11 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Context } from './context';
 import { accountRoutes } from './features/account/routes';
 import { answerRoutes } from './features/answers/routes';
+import { billingRoutes } from './features/billing/routes';
 import { demoRoutes } from './features/demo/routes';
+import { journalRoutes } from './features/journal/routes';
+import { plazaRoutes } from './features/plaza/routes';
+import { providerRoutes } from './features/providers/routes';
 import { serviceRoutes } from './features/service/routes';
 import { signInRoutes } from './features/sign-in/routes';
 import type { Api } from './http/api';
@@ -26,8 +30,12 @@ function addRoutes(api: Api, context: Context): void {
   addGate(api, context);
   serviceRoutes(api, context);
   signInRoutes(api, context);
+  providerRoutes(api, context);
   accountRoutes(api, context);
+  billingRoutes(api, context);
   answerRoutes(api, context);
+  journalRoutes(api, context);
+  plazaRoutes(api, context);
   if (context.settings.demo) demoRoutes(api, context);
 }
 

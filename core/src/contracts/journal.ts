@@ -20,8 +20,22 @@ export const entryInputSchema = z.object({
 });
 export type EntryInput = z.infer<typeof entryInputSchema>;
 
-/** The query of `DELETE /journal/:id`: when the person deleted it, by default now. */
-export const entryDeletionSchema = z.object({ updatedAt: momentSchema.optional() });
+/** The query of `DELETE /journal/:id`. */
+export const entryDeletionSchema = z.object({
+  /** When the person deleted it, by default now. */
+  updatedAt: momentSchema.optional(),
+  /** The entry's answer, so that it is erased even if the entry never reached the server. */
+  answerId: z.uuid().optional(),
+});
+export type EntryDeletion = z.infer<typeof entryDeletionSchema>;
+
+/** The query of `GET /journal`: an earlier page's `cursor`, or nothing to start afresh. */
+export const journalQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{0,15}$/)
+    .optional(),
+});
 
 export const entrySchema = entryInputSchema.extend({
   id: z.uuid(),

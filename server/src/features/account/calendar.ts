@@ -35,12 +35,12 @@ export function dateIn(zone: string, moment: Date): string {
   return keyOf(moment.getTime() + offsetMs(moment.getTime(), zone));
 }
 
-/** Where clocks change at midnight, the offset of the day before or of the day after applies. */
+/** Around a change of clocks there are two offsets to try, and midnight may come twice or never. */
 function startOfDate(key: string, zone: string): Date {
   const midnight = Date.parse(key);
-  const byOldOffset = new Date(midnight - offsetMs(midnight - DAY_MS, zone));
-  if (dateIn(zone, byOldOffset) >= key) return byOldOffset;
-  return new Date(midnight - offsetMs(midnight + DAY_MS, zone));
+  const offsets = [offsetMs(midnight - DAY_MS, zone), offsetMs(midnight + DAY_MS, zone)];
+  const earlier = new Date(midnight - Math.max(...offsets));
+  return dateIn(zone, earlier) >= key ? earlier : new Date(midnight - Math.min(...offsets));
 }
 
 export type Calendar = Pick<UserRow, 'timezone' | 'heldDay' | 'heldUntil'>;

@@ -1,0 +1,116 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { hasContactDetails } from '@daily-wisdom/core/contact-details';
+import type { Feed, Message, PostResult } from '@daily-wisdom/core/contracts/plaza';
+import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
+import { lengthProblem } from '@daily-wisdom/core/text-length';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import { plazaMessages as messages, users, type UserRow } from '../../db/schema';
+import { Refusal } from '../../http/refusal';
+import { countedDay, endOfDay } from '../account/calendar';
+import { authorHashOf } from './author-hash';
+
+const FEED_LENGTH = 50;
+
+/** A literal, so that a plan made once can use the feed's partial index. */
+export const isVisible: SQL = sql`${messages.status} = 'visible'`;
+
+/** All that a reply may say of a message. */
+export const SHOWN = {
+  id: messages.id,
+  text: messages.text,
+  createdAt: sql`${messages.createdAt}`.mapWith((at: string) => new Date(at).toISOString()),
+  warmthCount: messages.warmthCount,
+};
+
+const selectFeed = prepared('select_feed', ['readerId'], (db, { readerId }) =>
+  db
+    .select({
+      ...SHOWN,
+      warmed: sql<boolean>`exists (
+        select from warmth where user_id = ${readerId} and message_id = plaza_messages.id)`,
+    })
+    .from(messages)
+    .where(
+      sql`${isVisible} and not exists (
+        select from reports where reporter_id = ${readerId} and message_id = plaza_messages.id)`,
+    )
+    .orderBy(desc(messages.position))
+    .limit(FEED_LENGTH),
+);
+
+export async function feedFor(context: Context, reader: UserRow): Promise<Feed> {
+  const posted = reader.postDay === countedDay(reader, context.now()) ? reader.postsOnDay : 0;
+  return {
+    messages: await selectFeed(context.db, { readerId: reader.id }),
+    postsLeft: POSTS_PER_DAY - posted,
+  };
+}
+
+/** Spends one of the day's posts and stores the message, or does neither. */
+const insertWithinLimit = prepared(
+  'insert_message',
+  ['userId', 'day', 'authorHash', 'text', 'now'],
+  (db, { userId, day, authorHash, text, now }) => {
+    const postedToday = sql`case when ${users.postDay} = ${day} then ${users.postsOnDay} else 0 end`;
+    const spent = db.$with('spent').as(
+      db
+        .update(users)
+        .set({ postDay: day, postsOnDay: sql`${postedToday} + 1` })
+        .where(and(eq(users.id, userId), sql`${postedToday} < ${POSTS_PER_DAY}`))
+        .returning({ id: users.id }),
+    );
+    const posted = db.$with('posted', { id: sql<string>`id`.as('id') }).as(sql`
+      insert into plaza_messages (author_hash, text, created_at)
+      select ${authorHash}, ${text}, ${now} from spent returning id`);
+    return db.with(spent, posted).select().from(posted);
+  },
+);
+
+export async function post(context: Context, author: UserRow, text: string): Promise<PostResult> {
+  if (text && (await context.sage.needsSupport(text))) return { kind: 'support' };
+  const problem = lengthProblem(text, PLAZA_LENGTH);
+  if (problem) throw new Refusal(problem, { field: 'text' });
+  if (hasContactDetails(text)) throw new Refusal('contact_details', { field: 'text' });
+
+  const now = context.now();
+  const day = countedDay(author, now);
+  const authorHash = authorHashOf(context.settings, author.id);
+  const [posted] = await insertWithinLimit(context.db, {
+    userId: author.id,
+    day,
+    authorHash,
+    text,
+    now,
+  });
+  if (!posted) throw new Refusal('post_limit', { resetsAt: endOfDay(author, day).toISOString() });
+  return {
+    kind: 'posted',
+    id: posted.id,
+    text,
+    createdAt: now.toISOString(),
+    warmthCount: 0,
+    warmed: false,
+  };
+}
+
+const addWarmth = prepared('add_warmth', ['userId', 'id'], (db, { userId, id }) => {
+  const added = db.$with('added', {}).as(sql`
+    insert into warmth (user_id, message_id)
+    select ${userId}, id from plaza_messages where id = ${id} and ${isVisible}
+    on conflict do nothing returning 1`);
+  return db
+    .with(added)
+    .update(messages)
+    .set({ warmthCount: sql`${messages.warmthCount} + (select count(*) from added)` })
+    .where(and(eq(messages.id, id), isVisible))
+    .returning(SHOWN);
+});
+
+/** Sending it again changes nothing. */
+export async function sendWarmth(db: Database, userId: string, id: string): Promise<Message> {
+  const [message] = await addWarmth(db, { userId, id });
+  if (!message) throw new Refusal('not_found');
+  return { ...message, warmed: true };
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { openEmbedded, openPostgres, type OpenDatabase } from '../../src/db/database';
+
+/** Makes an empty database beside the one that `url` names, and returns its URL. */
+export async function createDatabase(url: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await query(url, `create database ${name}`);
+  const created = new URL(url);
+  created.pathname = name;
+  return created.href;
+}
+
+export async function query<Row extends pg.QueryResultRow>(
+  url: string,
+  text: string,
+  values?: unknown[],
+): Promise<Row[]> {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query<Row>(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** A migrated database for one test file: on PostgreSQL if TEST_DATABASE_URL is set, else PGlite. */
+export async function openTestDatabase(): Promise<OpenDatabase> {
+  const cluster = process.env.TEST_DATABASE_URL;
+  if (!cluster) return openEmbedded();
+  const url = await createDatabase(cluster);
+  const { db, close } = await openPostgres(url);
+  return {
+    db,
+    async close() {
+      await close();
+      await query(cluster, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
+    },
+  };
+}
