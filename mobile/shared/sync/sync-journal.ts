@@ -7,7 +7,10 @@ import { enqueue, justAfter, setChange, storedQueue } from '@/database/journal/q
 import type { Api } from '../api/api';
 import { Failure, type FailureCode } from '../api/failure';
 
-export type JournalApi = Pick<Api, 'journal' | 'putEntry' | 'deleteEntry'>;
+export interface JournalApi extends Pick<Api, 'journal' | 'putEntry'> {
+  /** With `answerId`, the answer is erased even if its entry never reached the server. */
+  deleteEntry(id: string, updatedAt: string, answerId?: string): Promise<Entry>;
+}
 
 /** The server read the entry and said no. */
 const REFUSALS: FailureCode[] = [
@@ -32,7 +35,8 @@ onOwnerChange(() => {
 
 function send(api: JournalApi, entry: Entry): Promise<Entry> {
   const { id, deleted, answer: _answer, ...input } = entry;
-  return deleted ? api.deleteEntry(id, input.updatedAt) : api.putEntry(id, input);
+  if (!deleted) return api.putEntry(id, input);
+  return api.deleteEntry(id, input.updatedAt, input.answerId ?? undefined);
 }
 
 function isStillQueued({ id, updatedAt }: Entry): boolean {

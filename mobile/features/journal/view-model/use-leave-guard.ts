@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { goBack } from '@/shared/navigation/navigator';
 
 interface LeaveGuard {
@@ -15,8 +16,10 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const released = useRef(false);
   usePreventRemove(unsaved, ({ data }) => {
-    if (released.current) navigation.dispatch(data.action);
-    else setHeld(data.action);
+    if (released.current) return navigation.dispatch(data.action);
+    // The question comes up from the bottom, where the keyboard would cover it.
+    Keyboard.dismiss();
+    setHeld(data.action);
   });
   return {
     asking: held !== null,
