@@ -26,6 +26,7 @@ Settings, from the environment (* is required without --demo)
   PORT, HOST              Where to listen (8080, 127.0.0.1)
   SAGE                    local (default), stand-in, or the URL of your llama-server or vLLM
   SAGE_MODEL              A model file, or a name on a model hub
+  EMBEDDING_MODEL         none, to do without that model in demo mode
   DATA_DIR                The embedded database (.data)
   TRUST_PROXY             Addresses or ranges of your proxies, separated by commas
   RATE_LIMIT_PER_MINUTE   Replaces every limit that is counted by client address

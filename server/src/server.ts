@@ -25,12 +25,15 @@ export async function startServer(
   say: (line: string) => void,
 ): Promise<() => Promise<void>> {
   const database = await openDatabase(settings);
-  const sage = await startSage({
-    writer: settings.SAGE,
-    model: settings.SAGE_MODEL,
-    demo: settings.demo,
-    say,
-  });
+  const sage = await blaming('SAGE, SAGE_MODEL or EMBEDDING_MODEL', () =>
+    startSage({
+      writer: settings.SAGE,
+      model: settings.SAGE_MODEL,
+      embedding: settings.EMBEDDING_MODEL,
+      demo: settings.demo,
+      say,
+    }),
+  );
   const context: Context = {
     settings,
     db: database.db,

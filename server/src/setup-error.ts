@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm/errors';
+
 /** Something the operator must put right. It is shown as one plain line, without a stack. */
 export class SetupError extends Error {}
 
@@ -7,7 +9,8 @@ export async function blaming<T>(setting: string, step: () => Promise<T>): Promi
     return await step();
   } catch (error) {
     if (error instanceof SetupError || !(error instanceof Error)) throw error;
-    const cause = error.cause instanceof Error ? error.cause : error;
+    // A failed query's own message is its SQL, and a refused connection has only a code.
+    const cause = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
     throw new SetupError(`${setting}: ${cause.message || ('code' in cause && cause.code)}`);
   }
 }
