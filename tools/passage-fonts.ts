@@ -47,5 +47,8 @@ export async function serifCharacters(languages: readonly Language[]): Promise<s
       GUIDES[passage.guideId].nameByLocale[language].toUpperCase(),
     ]),
   );
-  return [...new Set(ASCII + texts.join(''))].join('');
+  const whole = texts.join('');
+  // A shaper takes some letters apart: without its two halves, Thai ำ is drawn in another font.
+  const parts = whole.replace(/\p{Script=Hangul}/gu, '').normalize('NFKD');
+  return [...new Set(ASCII + whole + parts)].join('');
 }
