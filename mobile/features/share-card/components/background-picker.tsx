@@ -8,7 +8,9 @@ import { classes } from '@/lib/classes';
 import { CARD } from '../model/sheet';
 import { CardGround } from './card-ground';
 
-const SWATCH_SCALE = 1 / 30;
+/** A swatch is the middle of a card's foot, where its drawing is. */
+const SWATCH = { scale: 0.13, window: { width: 52, height: 40 } };
+const SWATCH_CARD = { width: CARD.width * SWATCH.scale, height: CARD.height * SWATCH.scale };
 
 interface BackgroundPickerProps {
   value: CardBackground;
@@ -28,10 +30,12 @@ export function BackgroundPicker({ value, onChange }: BackgroundPickerProps): Re
         >
           <View
             aria-hidden
-            className="overflow-hidden rounded-sm border border-border"
-            style={{ width: CARD.width * SWATCH_SCALE, height: CARD.height * SWATCH_SCALE }}
+            className="items-center justify-end overflow-hidden rounded-sm border border-border"
+            style={SWATCH.window}
           >
-            <CardGround background={background} scale={SWATCH_SCALE} />
+            <View style={SWATCH_CARD}>
+              <CardGround background={background} scale={SWATCH.scale} />
+            </View>
           </View>
           <Text className={classes('text-center text-xs', background === value && 'font-semibold')}>
             {t(`card.backgrounds.${background}`)}

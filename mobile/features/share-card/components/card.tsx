@@ -1,20 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { Platform, Text, View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 import { Emblem } from '@/components/molecules/emblem';
 import type { CardBackground } from '@/database/card/types';
 import { backgroundOf } from '../model/backgrounds';
 import type { CardLayout } from '../model/card-layout';
 import { CARD } from '../model/sheet';
 import { CardGround } from './card-ground';
-
-/** Lines overlap in boxes this many ems tall, so that no platform clips a stacked mark. */
-const LINE_BOX = 2.6;
-
-/** Left alone, a browser snaps letters to its pixels and squeezes neighbouring CJK punctuation. */
-const AS_MEASURED = Platform.select<object>({
-  web: { textRendering: 'geometricPrecision', textSpacingTrim: 'space-all', whiteSpace: 'pre' },
-  default: { includeFontPadding: false } satisfies TextStyle,
-});
+import { CardType } from './card-type';
 
 export interface CardFace {
   layout: CardLayout;
@@ -32,31 +24,11 @@ interface CardProps extends CardFace {
 export function Card({ layout, background, scale, ...view }: CardProps): ReactElement {
   const { inks } = backgroundOf(background);
   const { emblem } = layout;
-  const width = CARD.width * scale;
+  const box = { width: CARD.width * scale, height: CARD.height * scale };
   return (
-    <View {...view} aria-hidden collapsable={false} style={{ width, height: CARD.height * scale }}>
+    <View {...view} aria-hidden collapsable={false} style={box}>
       <CardGround background={background} scale={scale} />
-      {layout.lines.map(({ text, ink, size, middle, shift, tracking }, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={{
-            ...AS_MEASURED,
-            position: 'absolute',
-            top: (middle - (size * LINE_BOX) / 2) * scale,
-            left: shift * scale,
-            width,
-            textAlign: 'center',
-            color: inks[ink],
-            fontFamily: layout.fontFamily,
-            fontSize: size * scale,
-            lineHeight: size * LINE_BOX * scale,
-            letterSpacing: tracking * scale,
-          }}
-        >
-          {text}
-        </Text>
-      ))}
+      <CardType layout={layout} inks={inks} scale={scale} />
       <View style={{ position: 'absolute', top: emblem.top * scale, alignSelf: 'center' }}>
         <Emblem guideId={emblem.guideId} size={emblem.size * scale} color={inks.accent} />
       </View>

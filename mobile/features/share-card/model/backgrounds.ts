@@ -2,6 +2,8 @@ import type { CardBackground } from '@/database/card/types';
 import { tokenColor } from '@/lib/tokens';
 import type { TypeLine } from './card-layout';
 import {
+  arc,
+  type Curve,
   disc,
   frame,
   land,
@@ -31,6 +33,20 @@ export interface Background {
 
 const CENTRE = CARD.width / 2;
 const INK = tokenColor('foreground', 'light');
+
+/** A hill, shaded with lines that follow its ridge. */
+function hill(ridge: Curve, color: string, shading: string): Plate[] {
+  const lines = times(7, (index) =>
+    swelledLine(
+      (x) => ridge(x) + 9 + index * 9,
+      rolling(1.9 - index * 0.3, [1, 470, index * 0.7 + ridge(0)]),
+    ),
+  );
+  return [
+    { path: land(ridge), color },
+    { path: lines, color: shading },
+  ];
+}
 
 function paper(): Background {
   const fibres = (strand: number): string =>
@@ -78,11 +94,23 @@ function dawn(): Background {
     plates: [
       { path: rays, color: 'hsl(22, 88%, 74%)', stroke: 2 },
       { path: disc(CENTRE, horizon, 68), color: 'hsl(44, 100%, 96%)' },
-      { path: land(rolling(1226, [38, 1080, -1.57], [9, 350, 0.9])), color: 'hsl(320, 42%, 85%)' },
-      { path: land(rolling(1272, [24, 1300, -0.2], [8, 430, 2.6])), color: 'hsl(268, 48%, 83%)' },
-      { path: land(rolling(1312, [20, 1200, 2.4], [5, 380, 1])), color: 'hsl(238, 66%, 80%)' },
+      ...hill(
+        rolling(1226, [38, 1080, -1.57], [9, 350, 0.9]),
+        'hsl(335, 46%, 86%)',
+        'hsl(325, 36%, 79%)',
+      ),
+      ...hill(
+        rolling(1272, [24, 1300, -0.2], [8, 430, 2.6]),
+        'hsl(272, 44%, 84%)',
+        'hsl(262, 42%, 77%)',
+      ),
+      ...hill(
+        rolling(1312, [20, 1200, 2.4], [5, 380, 1]),
+        'hsl(238, 66%, 81%)',
+        'hsl(238, 62%, 76%)',
+      ),
     ],
-    inks: { text: 'hsl(244, 34%, 15%)', accent: 'hsl(250, 50%, 32%)', quiet: 'hsl(246, 20%, 28%)' },
+    inks: { text: 'hsl(244, 34%, 15%)', accent: 'hsl(250, 50%, 30%)', quiet: 'hsl(246, 20%, 25%)' },
   };
 }
 
@@ -97,7 +125,7 @@ function water(): Background {
   });
   return {
     wash: {
-      colors: ['hsl(186, 42%, 94%)', 'hsl(196, 54%, 88%)', 'hsl(212, 66%, 83%)'],
+      colors: ['hsl(194, 48%, 94%)', 'hsl(201, 58%, 89%)', 'hsl(212, 66%, 83%)'],
       locations: [0, 0.6, 1],
     },
     plates: [{ path: swell, color: 'hsl(218, 58%, 71%)' }],
@@ -106,36 +134,47 @@ function water(): Background {
 }
 
 function night(): Background {
-  const stars = times(330, (index) => {
-    const [x, y] = [scatter(index, 0) * CARD.width, scatter(index, 1) * 1200];
-    // Near the type, a star would be read as a full stop or a tone mark.
-    const clear = Math.abs(x - CENTRE) > 462 || (y < 150 && Math.abs(x - CENTRE) > 150) || y < 60;
-    if (!clear || Math.hypot(x - 912, y - 108) < 70) return '';
-    return index % 7 ? disc(x, y, 1.2 + scatter(index, 2) * 1.6) : spark(x, y, 11);
+  // The stars wheel about the passage. Any nearer, one would be read as a full stop or a tone mark.
+  const pole = { x: CENTRE, y: 640 };
+  const trails = Array.from({ length: 17 * 9 }, (_, index) => {
+    const ring = Math.floor(index / 9);
+    const start = ((index % 9) + scatter(ring, 0) + scatter(index, 1) * 0.3) * ((2 * Math.PI) / 9);
+    return { radius: 612 + ring * 14, start, end: start - 0.14 - scatter(index, 2) * 0.3 };
   });
-  const moon = times(13, (index) => {
-    const rise = (index - 6) * 6.6;
-    const half = Math.sqrt(42 ** 2 - rise ** 2);
-    return segment(912, 108 + rise, 0, -half, half);
+  const stars = trails.map(({ radius, end }, index) => {
+    const [x, y] = [pole.x + radius * Math.cos(end), pole.y - radius * Math.sin(end)];
+    if (Math.min(x, y, CARD.width - x) < 22) return '';
+    return index % 3 ? disc(x, y, 2.2 + scatter(index, 3) * 1.2) : spark(x, y, 14);
   });
-  const starlight = 'hsl(238, 36%, 53%)';
   return {
     wash: {
       colors: ['hsl(240, 42%, 9%)', 'hsl(238, 50%, 17%)', 'hsl(242, 44%, 31%)'],
       locations: [0, 0.62, 0.94],
     },
     plates: [
-      { path: stars, color: starlight },
-      { path: moon, color: starlight, stroke: 4 },
       {
-        path: land(rolling(1208, [26, 820, 2.2], [12, 290, 0.4], [3, 110, 1])),
-        color: 'hsl(240, 44%, 21%)',
+        path: trails
+          .map(({ radius, start, end }) => arc(pole.x, pole.y, radius, start, end))
+          .join(''),
+        color: 'hsl(238, 40%, 38%)',
+        stroke: 1.4,
       },
-      {
-        path: land(rolling(1256, [28, 980, 5], [10, 340, 2], [2, 130, 0])),
-        color: 'hsl(240, 44%, 14%)',
-      },
-      { path: land(rolling(1306, [18, 1150, 1.4], [7, 400, 4])), color: 'hsl(240, 40%, 8%)' },
+      { path: stars.join(''), color: 'hsl(238, 52%, 56%)' },
+      ...hill(
+        rolling(1208, [26, 820, 2.2], [12, 290, 0.4], [3, 110, 1]),
+        'hsl(240, 44%, 20%)',
+        'hsl(240, 40%, 30%)',
+      ),
+      ...hill(
+        rolling(1256, [28, 980, 5], [10, 340, 2], [2, 130, 0]),
+        'hsl(240, 44%, 13%)',
+        'hsl(240, 40%, 23%)',
+      ),
+      ...hill(
+        rolling(1306, [18, 1150, 1.4], [7, 400, 4]),
+        'hsl(240, 40%, 8%)',
+        'hsl(240, 40%, 17%)',
+      ),
     ],
     inks: { text: 'hsl(42, 60%, 95%)', accent: 'hsl(42, 88%, 84%)', quiet: 'hsl(238, 78%, 94%)' },
   };

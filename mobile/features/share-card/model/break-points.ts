@@ -1,7 +1,14 @@
 import type { ByLanguage, Language } from '@daily-wisdom/core/languages';
 
 /** What it costs to end a line at each kind of place. */
-const COST = { sentence: 0, clause: 0.5, phrase: 2.5, word: 4.5, bound: 11 };
+const COST = { sentence: 0, clause: 0.5, phrase: 2.5, word: 4.5, syllable: 7, bound: 11 };
+const PAUSES = new Map<number, Piece['pause']>([
+  [COST.clause, 1],
+  [COST.sentence, 2],
+]);
+
+/** Here the gap between two words may well be the middle of a compound. */
+const COMPOUNDING: Language[] = ['vi', 'th', 'zh'];
 
 /** Both are matched against two neighbouring words with a space between them. */
 interface Grammar {
@@ -41,7 +48,8 @@ const GRAMMARS: ByLanguage<Grammar> = {
     opening: 'e ou nem mas que quem quando onde se como porque em no na ao com sem por para é são',
   }),
   vi: grammar({
-    leading: 'các những mọi mỗi một sự cái kẻ lòng nỗi niềm của và không chẳng sẽ đã đang hãy đừng',
+    leading:
+      'các những mọi mỗi một sự cái con bên kẻ lòng nỗi niềm của và không chẳng sẽ đã đang hãy đừng',
     trailing: 'ấy này nào nhau',
     opening:
       'và hay nhưng mà thì là vì khi nếu như để với trong cho của bằng sẽ đã cũng đều vẫn không chẳng những một',
@@ -69,7 +77,7 @@ const GRAMMARS: ByLanguage<Grammar> = {
   },
   th: grammar({
     leading:
-      'ความ การ ผู้ นัก น่า ไม่ จะ จง อย่า และ หรือ แต่ ก็ ย่อม จึง ของ แห่ง ใน ที่ อัน ทุก พระ สรรพ เพื่อ ด้วย อย่าง',
+      'ความ การ ผู้ นัก น่า ไม่ ยัง จะ จง อย่า และ หรือ แต่ ก็ ย่อม จึง ของ แห่ง ใน ที่ อัน ทุก พระ สรรพ เพื่อ ด้วย อย่าง',
     trailing: 'นี้ นั้น ใด เอง กัน ไว้ ไป มา ขึ้น ลง อยู่ ได้ เถิด เลย หนึ่ง ใจ',
     opening:
       'และ หรือ แต่ ที่ ซึ่ง อัน เพราะ เมื่อ หาก ด้วย โดย เพื่อ ใน จาก กับ แก่ ของ จะ ก็ จึง ย่อม คือ เป็น เหมือน ดุจ อย่าง ไม่ ไม่ใช่ ความ',
@@ -88,8 +96,8 @@ export interface Piece {
   /** What stands between it and the next piece, unless the line ends here. */
   space: string;
   breakCost: number;
-  /** Whether a reader pauses after it. */
-  pause: boolean;
+  /** How long a reader pauses after it: not at all, for a clause, or for a sentence. */
+  pause: 0 | 1 | 2;
 }
 
 function breakCost(piece: Piece, pair: string, language: Language): number {
@@ -99,7 +107,8 @@ function breakCost(piece: Piece, pair: string, language: Language): number {
   if (language === 'th' && piece.space && !piece.text.endsWith('ๆ')) return COST.clause;
   const { bound, phrase } = GRAMMARS[language];
   if (bound.test(pair)) return COST.bound;
-  return phrase.test(pair) ? COST.phrase : COST.word;
+  if (phrase.test(pair)) return COST.phrase;
+  return COMPOUNDING.includes(language) ? COST.syllable : COST.word;
 }
 
 /** Joins the words that a line may not part, and prices a break after each piece. */
@@ -118,9 +127,9 @@ export function piecesOf(words: readonly string[], language: Language): Piece[] 
     } else {
       if (last) {
         last.breakCost = breakCost(last, `${lastWord} ${word}`, language);
-        last.pause = last.breakCost <= COST.clause;
+        last.pause = PAUSES.get(last.breakCost) ?? 0;
       }
-      pieces.push({ text: word, space: '', breakCost: 0, pause: true });
+      pieces.push({ text: word, space: '', breakCost: 0, pause: 2 });
     }
     lastWord = word;
   }

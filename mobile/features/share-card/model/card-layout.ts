@@ -20,19 +20,21 @@ interface Script {
   tracking: number;
   /** The size of the guide's name. Capitals need less. */
   nameSize: number;
+  /** The ems by which a font that rides high in its line is lowered. */
+  drop?: number;
 }
 
-const LATIN: Script = { size: 70, leading: 1.42, tracking: 0.16, nameSize: 29 };
-const HAN: Script = { size: 68, leading: 1.66, tracking: 0.16, nameSize: 35 };
+const LATIN: Script = { size: 72, leading: 1.42, tracking: 0.16, nameSize: 30 };
+const HAN: Script = { size: 76, leading: 1.66, tracking: 0.16, nameSize: 37 };
 const SCRIPTS: ByLanguage<Script> = {
-  ko: { size: 64, leading: 1.64, tracking: 0.08, nameSize: 34 },
+  ko: { size: 68, leading: 1.64, tracking: 0.08, nameSize: 36 },
   en: LATIN,
-  ja: { ...HAN, size: 64 },
+  ja: { ...HAN, size: 66 },
   zh: HAN,
   es: LATIN,
   pt: LATIN,
-  hi: { size: 70, leading: 1.62, tracking: 0, nameSize: 37 },
-  th: { size: 68, leading: 1.72, tracking: 0, nameSize: 36 },
+  hi: { size: 74, leading: 1.62, tracking: 0, nameSize: 39, drop: 0.14 },
+  th: { size: 68, leading: 1.72, tracking: 0, nameSize: 38 },
   vi: { ...LATIN, size: 68, leading: 1.52 },
 };
 
@@ -40,10 +42,10 @@ const SCRIPTS: ByLanguage<Script> = {
 const STEPS: Record<CardSize, number> = { small: 0.74, medium: 0.87, large: 1 };
 
 /** The guide and the source under the passage: sizes, and middles measured from its last line. */
-const CREDIT = { emblemSize: 84, emblem: 86, name: 170, source: 222, sourceSize: 29, height: 240 };
+const CREDIT = { emblemSize: 84, emblem: 96, name: 184, source: 238, sourceSize: 32, height: 256 };
 /** A little above the true middle, where the eye expects it and clear of the drawings. */
-const MIDDLE = 650;
-const APP_NAME = { middle: 112, size: 23, tracking: 0.12 };
+const MIDDLE = 640;
+const APP_NAME = { middle: 118, size: 24, tracking: 0.12 };
 
 /** One line of type, centred on the card. All lengths are pixels of the exported picture. */
 export interface TypeLine {
@@ -70,11 +72,16 @@ function overhang(edge: string): number {
   return /[,.;:“”‘’]/.test(edge) ? 0.2 : 0;
 }
 
-function typeLine(line: Omit<TypeLine, 'shift' | 'tracking'>, tracking = 0): TypeLine {
-  const { text, size } = line;
+function typeLine(line: Omit<TypeLine, 'shift' | 'tracking'>, drop = 0, tracking = 0): TypeLine {
+  const { text, size, middle } = line;
   // Tracking also follows the last letter.
   const hanging = overhang(text.slice(-1)) + tracking - overhang(text.slice(0, 1));
-  return { ...line, shift: (hanging * size) / 2, tracking: tracking * size };
+  return {
+    ...line,
+    middle: middle + drop * size,
+    shift: (hanging * size) / 2,
+    tracking: tracking * size,
+  };
 }
 
 export function layOutCard(
@@ -100,7 +107,7 @@ export function layOutCard(
   const foot = top + set.lines.length * pitch;
   const name = GUIDES[guideId].nameByLocale[language];
   const source = referenceText(guideId, passage.sourceRef, language);
-  const { nameSize, tracking } = SCRIPTS[language];
+  const { nameSize, tracking, drop } = SCRIPTS[language];
   return {
     fontFamily: PASSAGE_FONTS[language].family,
     emblem: { guideId, top: foot + CREDIT.emblem - CREDIT.emblemSize / 2, size: CREDIT.emblemSize },
@@ -108,21 +115,27 @@ export function layOutCard(
     lines: [
       typeLine(
         { text: appName, ink: 'quiet', size: APP_NAME.size, middle: APP_NAME.middle },
-        tracking && APP_NAME.tracking,
+        drop,
+        APP_NAME.tracking,
       ),
       ...set.lines.map((text, index) =>
-        typeLine({ text, ink: 'text', size: set.size, middle: top + (index + 0.5) * pitch }),
+        typeLine({ text, ink: 'text', size: set.size, middle: top + (index + 0.5) * pitch }, drop),
       ),
       typeLine(
         { text: name.toUpperCase(), ink: 'accent', size: nameSize, middle: foot + CREDIT.name },
+        drop,
         tracking,
       ),
-      typeLine({
-        text: source,
-        ink: 'quiet',
-        size: CREDIT.sourceSize,
-        middle: foot + CREDIT.source,
-      }),
+      typeLine(
+        {
+          text: source,
+          ink: 'quiet',
+          size: CREDIT.sourceSize,
+          middle: foot + CREDIT.source,
+        },
+        drop,
+        tracking / 6,
+      ),
     ],
   };
 }

@@ -4,9 +4,12 @@ import { CARD } from './sheet';
 /** Drawings run this far past the edges, so that rounding to a screen's pixels leaves no sliver. */
 export const BLEED = 12;
 
-type Curve = (x: number) => number;
+export type Curve = (x: number) => number;
 
 const point = (x: number, y: number): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+const polar = (x: number, y: number, reach: number, angle: number): string =>
+  point(x + reach * Math.cos(angle), y - reach * Math.sin(angle));
 
 export function times(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
@@ -20,15 +23,18 @@ export function scatter(index: number, strand: number): number {
 }
 
 export function segment(x: number, y: number, angle: number, from: number, to: number): string {
-  const at = (reach: number): string =>
-    point(x + reach * Math.cos(angle), y - reach * Math.sin(angle));
-  return `M${at(from)}L${at(to)}`;
+  return `M${polar(x, y, from, angle)}L${polar(x, y, to, angle)}`;
+}
+
+/** A stretch of a circle, clockwise from one angle to a smaller one. */
+export function arc(x: number, y: number, radius: number, from: number, to: number): string {
+  return `M${polar(x, y, radius, from)}A${point(radius, radius)} 0 0 1 ${polar(x, y, radius, to)}`;
 }
 
 export function disc(x: number, y: number, radius: number): string {
-  const arc = `a${point(radius, radius)} 0 1 0`;
+  const half = `a${point(radius, radius)} 0 1 0`;
   const across = Number(radius.toFixed(1)) * 2;
-  return `M${point(x - radius, y)}${arc} ${point(across, 0)}${arc} ${point(-across, 0)}z`;
+  return `M${point(x - radius, y)}${half} ${point(across, 0)}${half} ${point(-across, 0)}z`;
 }
 
 /** A four-pointed star with hollow sides. */

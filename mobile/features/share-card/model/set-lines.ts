@@ -20,17 +20,20 @@ const GIVE = 0.1;
 /** What giving up all of that costs, on the scale of a piece's `breakCost`. */
 const GIVE_COST = 3;
 /** Times the square of how far a line is from the average, as a share of it. */
-const UNEVEN_COST = 16;
+const UNEVEN_COST = 19;
 /** Keeps a passage from falling into many short lines. */
-const LINE_COST = 1.2;
+const LINE_COST = 0.9;
 /** A break this near to a pause, in ems, strands a word of one clause on the line of another. */
 const STRANDED = { within: 3.2, cost: 4 };
+/** For each step of a pause that a line runs over, to end or begin in mid-clause. */
+const RUN_ON_COST = 1;
 
 /** Where each piece starts and ends, in ems along one endless line. */
 interface Span {
   start: number;
   end: number;
   cost: number;
+  pause: number;
 }
 
 function spansOf(pieces: readonly Piece[], measure: (text: string) => number): Span[] {
@@ -62,11 +65,15 @@ function cheapest(spans: readonly Span[], count: number, limit: number): Breakin
     reached.forEach((before, from) => {
       const first = spans[from];
       if (!before || !first) return;
+      const looseStart = spans[from - 1]?.pause === 0 ? 0.5 : 0;
+      let runOver = 0;
       for (let to = from + 1, last = spans[from]; last; last = spans[to++]) {
         const width = last.end - first.start;
         if (width > limit) break;
         const uneven = UNEVEN_COST * (width / average - 1) ** 2;
-        const cost = before.cost + uneven + last.cost + LINE_COST;
+        const runOn = RUN_ON_COST * runOver * (looseStart + (last.pause ? 0 : 1));
+        const cost = before.cost + uneven + runOn + last.cost + LINE_COST;
+        runOver += last.pause;
         if (cost < (next[to]?.cost ?? Infinity)) {
           next[to] = { cost, ends: [...before.ends, to] };
         }
