@@ -59,8 +59,8 @@ function replyText(reflection: string, practice: string): string {
 export function openingFor(guideId: GuideId): Turn[] {
   return [
     { role: 'system', content: `${rulesFor(guideId)}\n${REPLY_FORMAT}` },
-    ...examples[guideId].flatMap(({ reflection, practice, ...request }): Turn[] => [
-      { role: 'user', content: requestText({ ...request, language: 'en' }) },
+    ...examples[guideId].flatMap(({ passage, mood, note, reflection, practice }): Turn[] => [
+      { role: 'user', content: requestText({ passage, mood, note, language: 'en' }) },
       { role: 'assistant', content: replyText(reflection, practice) },
     ]),
   ];

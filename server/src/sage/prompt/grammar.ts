@@ -1,4 +1,6 @@
+import type { GuideId } from '@daily-wisdom/core/guides';
 import type { ByLanguage, Language } from '@daily-wisdom/core/languages';
+import examples from './examples.json';
 
 interface Writing {
   /** Its own letters and marks, as ranges in a grammar's character class. */
@@ -26,6 +28,33 @@ const WRITING: ByLanguage<Writing> = {
 /** Any language may hold a name in Latin letters. No quotation mark is among these. */
 const SHARED = "A-Za-z0-9 ,;:'’%$、，；：・\\x2D";
 
+/**
+ * The first words of each English sentence. Left to itself, a small model explains the passage and
+ * forgets the person; these lead it through what happened, the feeling, the passage and comfort.
+ */
+const REFLECTION_LEADS = [
+  ['It sounds', 'It must'],
+  ['No wonder you feel', 'Of course you feel'],
+  ['The passage'],
+  ['You'],
+];
+
+function ledBy(leads: string[]): string {
+  return `(${leads.map((lead) => `"${lead} "`).join(' | ')}) sentence`;
+}
+
+function partsOf(guideId: GuideId, language: Language): { reflection: string; practice: string } {
+  if (language === 'en') {
+    return {
+      reflection: REFLECTION_LEADS.map(ledBy).join(' " " '),
+      practice: ledBy(examples[guideId].map(({ practiceLead }) => practiceLead)),
+    };
+  }
+  const { stops, spaced } = WRITING[language];
+  const more = stops ? ` (${spaced ? '" " ' : ''}sentence){2,3}` : '';
+  return { reflection: `sentence${more}`, practice: 'sentence' };
+}
+
 /** How every draft starts. It is read as part of the prompt, which is faster than writing it. */
 export function draftStart(judgesCrisis: boolean): string {
   return judgesCrisis ? '{"crisis":' : '{"crisis": false, "reflection": "';
@@ -35,11 +64,11 @@ export function draftStart(judgesCrisis: boolean): string {
  * The GBNF grammar for the rest of a draft: three or four sentences and then one, in the
  * language's own script. A raised crisis flag ends the draft at once.
  */
-export function draftGrammar(language: Language, judgesCrisis: boolean): string {
-  const { letters, stops, spaced } = WRITING[language];
+export function draftGrammar(guideId: GuideId, language: Language, judgesCrisis: boolean): string {
+  const { letters, stops } = WRITING[language];
+  const { reflection, practice } = partsOf(guideId, language);
   const flagged = String.raw`" true}" | " false, \"reflection\": \"" answer`;
-  const more = stops ? `(${spaced ? '" " ' : ''}sentence){2,3}` : '';
   return String.raw`root ::= ${judgesCrisis ? flagged : 'answer'}
-answer ::= sentence ${more} "\", \"practice\": \"" sentence "\"}"
+answer ::= ${reflection} "\", \"practice\": \"" ${practice} "\"}"
 sentence ::= [${letters}] [${letters}${SHARED}]+ ${stops ? `[${stops}]` : ''}`;
 }

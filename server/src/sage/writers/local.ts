@@ -50,7 +50,7 @@ export async function localWriter(
     capacity: { writing: 1, waiting: 0 },
     async write(brief, signal) {
       const grammar = await sequence.model.llama.createGrammar({
-        grammar: draftGrammar(brief.language, judgesCrisis),
+        grammar: draftGrammar(brief.guideId, brief.language, judgesCrisis),
       });
       await openAs(brief.guideId, signal);
       const rest = promptFor(brief).slice(sequence.nextTokenIndex);
