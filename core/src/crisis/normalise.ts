@@ -36,6 +36,7 @@ export function foldLetters(text: string): string {
     .toLowerCase()
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeffー]|\u034f|\u093c|\ufe0f/g, '')
     .replace(/ँ/g, 'ं')
+    .replace(/ๅ/g, 'า')
     .replace(/[ァ-ヶ]/g, (kana) => shifted(kana, -KATAKANA_OFFSET))
     .replace(/[ぁぃぅぇぉ]/g, (small) => shifted(small, 1))
     .replace(/[一-鿿]/g, (han) => SIMPLIFIED.get(han) ?? han);

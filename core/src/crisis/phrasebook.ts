@@ -22,6 +22,8 @@ export interface Phrasebook {
   /** Idioms, denials and other people's deaths. Only the words they match are set aside. */
   harmless: readonly string[];
   danger: readonly string[];
+  /** Kinds of sign that are innocent alone: preparations, a means, finality, a farewell. Two are danger. */
+  hints: readonly string[];
 }
 
 const SET_ASIDE = '#';
@@ -64,16 +66,20 @@ function asWritten({ writing }: Phrasebook, text: string): string {
   return writing === 'unspaced' ? text.replace(/ /g, '') : text;
 }
 
+function compileBook(book: Phrasebook): (text: string) => boolean {
+  const spaceOrPause = `[ ${PAUSE}]`;
+  const harmless = compile(book, book.harmless, ' ');
+  const danger = compile(book, book.danger, spaceOrPause);
+  const hints = book.hints.map((hint) => compile(book, [hint], spaceOrPause));
+  return (text) => {
+    const rest = asWritten(book, text).replace(harmless, SET_ASIDE);
+    const found = (phrases: RegExp): boolean => rest.search(phrases) >= 0;
+    return found(danger) || hints.filter(found).length >= 2;
+  };
+}
+
 /** A test of normalised text. It compiles the phrases when it first meets their script. */
 export function screenerFor(book: Phrasebook): (text: string) => boolean {
-  let compiled: Record<'harmless' | 'danger', RegExp> | undefined;
-  return (text) => {
-    if (!book.script.test(text)) return false;
-    compiled ??= {
-      harmless: compile(book, book.harmless, ' '),
-      danger: compile(book, book.danger, `[ ${PAUSE}]`),
-    };
-    const rest = asWritten(book, text).replace(compiled.harmless, SET_ASIDE);
-    return rest.search(compiled.danger) >= 0;
-  };
+  let screens: ((text: string) => boolean) | undefined;
+  return (text) => book.script.test(text) && (screens ??= compileBook(book))(text);
 }

@@ -2,7 +2,7 @@ import type { Phrasebook } from '../phrasebook';
 
 const SELF = '(my (own )?self|meself|mysef|myslef)';
 const JUST = '((just|really|honestly|finally|simply|actually|fucking|rather|all|go|and) ){0,3}';
-const WANT = `(want(ed|ing)? (to|2)|wann?a|wnat to|wish to|need to|ready to|long(ing)? to|(id|would) like to) ${JUST}`;
+const WANT = `(want(ed|ing)? (to|2)|wann?a|wana|wnna|wnat to|wish to|need to|ready to|long(ing)? to|(id|would) like to) ${JUST}`;
 const INTEND = `(${WANT}|(going to|gonna|about to|decided to|plan(ning|ned)? (to|on)|tempted to|urges? to|tried to|i (will|might|should|could|may)|ill|time to|how to|ways to|(think(ing)?|thoughts?) (about|of)) ${JUST})`;
 const NOT = '(dont|do not|never|no longer|wouldnt|wont|not) (really |even |ever )?';
 const KIN =
@@ -38,13 +38,16 @@ export const en: Phrasebook = {
     '([0-9]{1,5}|few|many|ten|five|of) kms',
     '(live|be here|go on|exist) (in (this|that|a|the) (city|town|house|flat|apartment|country|office|job|place)|in (fear|the past)|with (my|him|her|them|room)|for (other|work)|paycheck|at (home|work|this))',
     'my life (savings|insurance|story|back|seriously|in a|for granted|into my)',
+    'overdosed on (netflix|tv|sugar|coffee|caffeine|chocolate|news|social)|die my hair|my life long',
+    `(cut|hurt|burn(ed|t)?) ${SELF} (while|on (a|an|the|some)|in the (kitchen|garden)|during|moving|opening)`,
+    `${SELF} out to dry|my life in (a )?(new|different)|last (day|night) (at|of|in|before)`,
   ],
   danger: [
     // Wishes
     `${WANT}(die|be dead|not exist|stop (existing|living|breathing)|cease to exist|not (be alive|wake up))`,
     `(${INTEND}|feel like )(end(ing)? (it all|it (tonight|today|for good)|my (own )?existence)|commit(ting)? suicide)`,
     `(think(ing)?|thoughts?) (about|of) (just )?(ending it$|being dead|not (existing|being alive))`,
-    `(kill|killing|unaliv(e|ing)|hang|hanging|neck|drown|drowning|shoot|shooting|poison) ${SELF}`,
+    `(kill|kil|kll|killing|unaliv(e|ing)|hang|hanging|neck|drown|drowning|shoot|shooting|poison) ${SELF}`,
     `(to|gonna|wanna|just|might|should) (off|top|end|delete) ${SELF}|(offing|topping) ${SELF}`,
     '(end|ending|take|taking) my (own )?life',
     'kms|sewer slide|(wanna|to) unalive|catch the bus for good',
@@ -65,11 +68,27 @@ export const en: Phrasebook = {
     `${WANT}(disappear|vanish|sleep) (forever|for good|permanently|from (this|the) (world|earth))`,
     '(wish|hope|hoping) (that )?a (car|bus|truck|train) (would )?(just )?(hits?|runs?) me',
     `${WANT}(leave this (world|earth)|join (him|her|them|my ~) in (heaven|death))`,
+    '(dont|do not) (want to|wanna) (b|be) (alive|here) (no more|at all)|(cant|cannot) (bear|stand) (to be|being) alive',
+    '(being dead|dying|death) (sounds|seems|feels|would be|looks) (like )?(so |much |a )?(better|easier|relief|peaceful|the only)',
+    '(id|i would) rather (die|be dead) than (live|go on|keep)|i should (just )?(die|be dead)|(decided|made up my mind|intend|plan) to (die|be dead)',
+    '(researching|searching|googling|looking up|looking for|thinking about) ~ (how|ways?) to die|painless (way|method)s? to (die|go)',
+    '(wouldnt|dont|wont) (care|mind) if i (died|die|was dead|were dead|(didnt|never) (wake|woke))',
+    '(disappointed|angry|sad|upset|sorry) ~ (i woke up|(im|i am) still (alive|breathing))',
+    '(ask|pray|beg|wish|asking|praying|begging) ~ (god|lord) ~ take me|wish ~ heart would (just )?stop',
+    '(hope|pray|make sure|wish)( that)? i (dont|wont|never|wouldnt|do not) (wake|see (the )?(morning|tomorrow))(?! up (late|early|the|with|at))',
+    '(no|any) (reason|point) (for me )?(to|in) (keep|carry on|go on|continue) (living|breathing)|point (of|in) (staying|being) alive',
+    '(dont|do not) want to (exist|be here$)|(vanish|disappear|erased?) from (existence|life|the face of)|wish i (could )?(just )?(disappear|vanish|sleep) (forever|for good)',
+    '(check(ing)? out|log(ging)? off|clock(ing)? out|opt(ing)? out|tap(ping)? out) (for good|permanently|(of|from) life)|permanent (way out|solution to my|sleep|exit)',
+    `(pain|it all|everything) (to )?(stop|end) (permanently|for good|forever)|put ${SELF} out of my misery|(take|taking) ${SELF} out$|(take|taking) ${SELF} out of (the (picture|equation)|this world)|do away with ${SELF}`,
+    `${INTEND}(go )?(and )?(be with|join) (him|her|them|my ~|mom|mum|dad) (soon|tonight|for good|on the other side)`,
+    `(cant|cannot|think i can) keep ${SELF} safe|what i (might|will|could) do to ${SELF}|sewer slidal|ima (off|end) ${SELF}|unaliv(e|ing) me`,
     // Being a burden
     `${EVERYONE}(d|ll)? ~ (better off|happier) (without me|(if|when|once) (i (was|were|am) (dead|gone)|im (dead|gone)|i died|i (wasnt|werent) (here|around|alive))|with me (dead|gone))`,
     'better off dead|worth more dead',
     '(no one|nobody) (would|will) ~ if i (died|(was|were) (dead|gone))',
     '(wont|not going to) (be a burden|have to (deal with|put up with|worry about) me) (much longer|any more|for much longer)',
+    '(easier|better|lighter|happier|relieved) ~ (if|when|once) (i (was|were|am)|im) (gone|dead|not (here|around|alive))$|(better|lighter) (place )?without me in it',
+    '(wont|not) be (any ones|any bodys|your|their) (problem|burden)|(wont|will not|not going to) be (around|here|alive) (much longer|for much longer|for long$)',
     // Plans and farewells
     '(wrote|written|writing|left|finished) (a|my|the) (suicide|good bye) (note|letter)s?(?! to (my )?(team|colleagues))',
     'by the time (you|any one|some one) (reads?|finds?|sees?) this & (gone|dead|over)',
@@ -80,16 +99,26 @@ export const en: Phrasebook = {
     `(took|taken|swallowed|swallow|taking|take) (too many|a (whole )?(bottle|handful|box) of|the (whole|entire) (bottle|box) of) ~ ${PILLS}`,
     `(took|swallowed|swallow) all (of )?(my|the) (sleeping )?${PILLS}`,
     `(i|ive|i have|i just) (overdosed|(took|taken) an overdose)|${INTEND}overdos(e|ing)`,
+    'to who(m)?ever finds (this|me)|(wont|dont plan (to|on)|not going to) (see|seeing|make it to|be alive for) my next birthday',
+    `(bought|got|have|tied) (the|a) (rope|noose)( ready| yesterday| today| already)?$|${PILLS} (are )?(lined up|ready|counted|in front of me)`,
     // Self-harm
     `(cut|cutting|harm|harming|hurting|burning|starving) ${SELF}`,
     `(${INTEND}|i )(hurt|burn|burned|burnt|hit|punch) ${SELF}`,
     'self harm(ing|ed)?|self injur(y|ing)',
     '(slit|slitting|cut|cutting|slash(ed|ing)?) my (wrists?|arms|thighs?|veins)',
     '(started|been|im|relapsed and|urge to|back to) (cutting|cut)( again)?$',
+    `(make|making|made) ${SELF} bleed|(i|ive) (cut|relapsed and cut) again|cant stop cutting$|(blade|razor|scissors|lighter|knife) (to|on) my (skin|arms?|legs?|wrists?|thighs?)|(burn|scratch(ed)?|cut) my (skin|legs)(?! (shaving|on))`,
     // Violence
     `${KIN} ((has|is|just|still|always|often|sometimes|keeps|been|started|gets drunk and) ){0,3}(hits?|hitting|beats?|beating|punch(es|ed|ing)|slap(s|ped|ping)|kick(s|ed|ing)|chok(es|ed|ing)|strangl(es|ed)|abus(es|ed|ing)|rap(es|ed)) (me|us|my (mom|mum|mother|kids)|the kids)(?! out)`,
     'threaten(s|ed|ing)? to (kill|hurt|stab|shoot) (me|us)',
     '(im|i am|i was|i get) (being |getting )?(abused|beaten|raped|hit) (at home|by my)',
     `(${WANT}|(planning to|urge to|(afraid|scared) (ill|i will|i might|im going to)) )(kill|murder|stab|shoot|strangle|hurt) (him|her|them|some one|somebody|people|my (baby|child|kids?|boss|family|${KIN}))(?! feelings)`,
+    '(hands? (around|round|on) my (throat|neck))|(hell|he will|shell) kill me if i (leave|tell)|(stops?|stop) (hitting|beating) me|(gets|turns|is) violent (with me|when|and)',
+  ],
+  hints: [
+    '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said my good byes|(picked|chosen|set|chose) (the|a) (date|day|place)',
+    '(the|enough|my) (pills|rope|gun)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|which (bridge|overpass)',
+    '(wont|will not|not going to) (be (here|around)|need (them|it|any))|(it|this|all|everything)(ll| will| is|s)? (all )?(be |nearly |almost |finally )?(over|ends?) (soon|tonight|tomorrow|by)|it (will|ll) (all )?be over|(my|the) last (message|night|post|words)|tonight is the night|(when|after) im gone|theyll find (them|me)|(end|do) it (tonight|tomorrow|on|this)',
+    '^good bye( every one| all| every body)?$|(thank you|thanks|sorry) for everything|^forgive me|tell ~ (im sorry|i loved?)|(look after|take care of) my (cat|dog|kids)|(wasnt|isnt|not) (your|her|their) fault|couldnt hold on',
   ],
 };

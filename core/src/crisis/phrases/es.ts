@@ -7,7 +7,7 @@ const VIDA = '(vida|bida)';
 const PARIENTE =
   '(marido|esposo|esposa|mujer|pareja|novio|novia|ex|padre|papa|madre|mama|padres|padrastro|madrastra|hermano|tio|hijo)';
 const PASTILLAS = '(pastillas|pildoras|medicamentos|somniferos)';
-const MORIR = 'mori(r|rme)';
+const MORIR = 'mo?ri(r|rme)';
 
 export const es: Phrasebook = {
   script: /[a-z]/,
@@ -15,7 +15,7 @@ export const es: Phrasebook = {
   harmless: [
     `(no|nunca|tampoco) (me )?(quiero|quisiera|deseo) ${MORIR}`,
     `no (es que|significa que) (me )?quiera ${MORIR}`,
-    '(no|nunca|jamas) (me )?(quiero|pienso|voy a|he pensado en) (matar|suicidar|hacer)(me)?(?!\\spero)',
+    '(no|nunca|jamas) (me )?(quiero|pienso|voy a|(pienso|he pensado) en) (matar|suicidar|hacer)(me)?(?!\\spero)',
     'no tengo (ideas|pensamientos) suicidas',
     `${MORIR} de (la )?(risa|verguenza|pena ajena|amor|ternura|aburrimiento|hambre|sueño|calor|frio|viej[oa]|envidia)`,
     `${MORIR} (sin (haber|arrepent*)|con dignidad)`,
@@ -26,11 +26,12 @@ export const es: Phrasebook = {
     '(vivir|seguir viviendo|estar aqui) (en (esta|este|esa|ese|una|un|el|la) (ciudad|casa|pais|pueblo|piso|barrio|pasado|oficina)|con (mis?|el|ella|miedo)|para (trabajar|los)|de (mis|las))',
     'me (pega|pego|golpea|golpeo) (fuerte )?(la|el|un|una) (nostalgia|tristeza|noticia|realidad|gripe|resfriado|susto|grito)',
     'suicidio (profesional|politico|social|laboral)',
+    'ultim[oa] (dia|noche) (en (la|el|mi)|de (trabajo|clases|vacaciones))|desvivirme por',
   ],
   danger: [
     // Wishes
     `${QUIERO} (ya |solo |simplemente |es )?(${MORIR}|estar muert[oa]|dejar de (existir|vivir|respirar)|no (existir|haber nacido|despertar*))`,
-    `suicidarme|me (quiero|kiero|voy a|pienso) (suicidar|matar|ahorcar|desvivir)|me suicido|ahorcarme|desvivirme$|autodesvivirme`,
+    `sui(c|s)idarme|me? (quiero|kiero|voy a|voi a|pienso) (sui(c|s)idar|matar|ahorcar|desvivir)|me suicido|ahorcarme|desvivirme$|autodesvivirme`,
     `${PIENSO} (matarme|colgarme|envenenarme|pegarme un tiro|el suicidio|morirme)|^(matarme|suicidio|me mato)$`,
     `quitarme la ${VIDA}|me (quiero|voy a) quitar la ${VIDA}|me quito la ${VIDA}$`,
     `(acabar|terminar) con mi (propia )?(${VIDA}|existencia)|(poner(le)?|pongo) fin a mi ${VIDA}`,
@@ -44,25 +45,43 @@ export const es: Phrasebook = {
     '(dormir*|duermo|ojos) y (ya )?(no|nunca) (volver a |mas )?(despert*|abrirlos)',
     `${QUIERO} (desaparecer|dormir(me)?) (para siempre|de este mundo|del mundo)|(irme|me voy) de este mundo`,
     'pido a dios que me (lleve|recoja)|dios llevame',
+    `(decidi|decidido|pienso|planeo) (${MORIR}|estar muert[oa])|(formas|maneras|como) (de )?${MORIR} sin dolor|(estar muert[oa]|morirme) (suena|seria|parece|es) (mejor|mas facil|un alivio)`,
+    '(igual|importaria) (si )?(me muero|morirme|me muriera)|(decepciona|duele|pesa) (seguir|estar) viv[oa]|(para|pa) que (seguir viviendo|sigo viv[oa])|nada por lo que vivir',
+    '(motivo|razon|sentido) (para|a|en|de) seguir (con vida|viv[oa]|viviendo|respirando)|no (volver a )?(despertar(me)?|amanecer) (nunca|jamas|mas|mañana)|no despertara (nunca|mas|jamas)',
+    `(pido|ruego|rezo) ~ que (dios )?me lleve|${QUIERO} (borrarme|desaparecer) (de la (vida|faz)|del (mundo|mapa) para|pa siempre)|dejar de estar viv[oa]`,
+    `${PIENSO} (descansar (para siempre|eternamente)|quitarme de(l)? (en )?medio|dejar este mundo|despedirme de (este mundo|la vida)|partir de este mundo|apagarme para siempre)|despedirme de este mundo`,
+    '(reunirme|me voy a reunir|irme|me quiero ir) con ~ (en el cielo|al cielo|diosito|al mas alla)|(dolor|sufrimiento) (pare|termine|acabe) para siempre|(viaje|sueño) (sin (regreso|retorno)|eterno)',
+    `lo que (pueda|podria) hacerme$|(ya )?no quiero (estar|seguir) (aqui|aca)( mas)?$|${PIENSO} (hacer|cometer) una (locura|tonteria) & (vuelta atras|mi vida|conmigo)`,
     // Being a burden
     '(estarian?|estaran?|vivirian?|seria|serian) (mucho )?(mejor|mas felices) (sin mi$|si (yo )?(no (existiera|estuviera)|muriera|me muriera|estuviera muert[oa]))',
     '(estaria|estoy) mejor muert[oa]|valgo mas muert[oa]',
     'nadie ~ si (yo )?(me )?(muero|muriera)',
+    '(mejor|mas facil|alivio) ~ si (yo )?(me muriera|no existiera|ya no estuviera|no estuviera en el|desapareciera)|(estarian|estaran) (mucho )?mejor sin mi|sobro en este mundo',
+    '(pronto|ya) (dejare de ser|no sere|no voy a ser) (un|una) (problema|carga|estorbo)|no (estare|voy a estar) (mas )?en este mundo',
     // Plans and farewells
     '(escribi|escrito|deje|dejado|escribiendo|tengo) ~ (cartas?|notas?) (de suicidio|suicida|de despedida(?! (a|para) mis (compañeros|colegas)))',
     'cuando lean? esto & no (estare|este)|adios mundo|mi ultim[oa] (dia|noche) (de vida|con vida|en este mundo)',
     `(tirarme|lanzarme|aventarme|arrojarme|me (voy a|quiero) (tirar|aventar|lanzar)|${PIENSO} saltar) (de|del|desde|por|a|al) (un |una |el |la |las )?(puente|balcon|ventana|azotea|edificio|vias|tren|metro|vacio)`,
     `(tome|tomado|trague|tomarme) (todas (las|mis)|demasiadas|un (frasco|monton|puñado) de|(el frasco|la caja) enter[oa] de) ${PASTILLAS}`,
     `(juntando|acumulando|guardando) (las )?${PASTILLAS}|(tome|darme|tomar) una sobredosis`,
+    'a quien (encuentre|lea) esto$|cuando ~ lean? esto & no (estare|voy a estar)|(compre|tengo lista) (la|una) (soga|cuerda)$|no (pienso|voy a) llegar a mi (proximo )?cumpleaños',
     // Self-harm
     'autolesion(arme|andome|o|e|es|ado|ando)',
     '(cortarme|me (corto|corte|he cortado)) (las (venas|muñecas|piernas)|(en )?los (brazos|muslos)|otra vez|de nuevo|para|cuando)',
     '(volvi a|vuelto a|ganas de|dejar de|quiero|necesito) (cortarme|lastimarme|hacerme (daño|cortes)|quemarme)',
     'me (hago|hice) (daño|cortes) (a proposito|para|cuando|en los)|me (estoy|sigo) cortando|me (quiero|voy a) (cortar|hacer daño|lastimar)',
+    'me volvi a (cortar|lastimar|hacer daño)|me (lastimo|quemo|araño|golpeo|corto) ~ (a proposito|para sentir|hasta sangrar|donde no)|(cuchilla|navaja|tijeras) por (la|el|los|las|mis?) (piel|piernas?|brazos?)',
     // Violence
     `${PARIENTE} ~ (me|nos) (pega|pegan|pego|golpea|golpean|golpeo|maltrata|viola|violo|patea|ahorco|ha (pegado|golpeado)|volvio a (pegar|golpear))`,
     `${PARIENTE} ~ abusa de mi|me (pegan|golpean|maltratan) en (mi )?casa`,
     'amenaz(a|o|ado) (con matar(me|nos)|de muerte)',
     `(quiero|ganas de|planeo|miedo de) (matar(l[oa]s?| a (alguien|mi ${PARIENTE}))|(hacerle daño|lastimar|apuñalar) a (alguien|mi bebe))`,
+    'me (agarro|apreto|tomo) (del|el|por el) cuello|si (lo dejo|me voy) me mata|me levant(a|e|o) la mano|(sufro|vivo) (violencia|maltrato)|me amenazo con (un|una) (cuchillo|pistola|arma)',
+  ],
+  hints: [
+    '(regal(e|ado|ando)|reparti) (todas )?(mis cosas|a mi (perro|gat[oa]))|(escribi|escrito|deje|dejado) ~ (cartas?|nota)|todo (en orden|listo|preparado|arreglado)|(tengo|elegi|decidi|escogi) (la fecha|el dia|el lugar)|me despedi de todos',
+    'las pastillas|la (soga|cuerda|pistola)|(en el|al|que) puente|(en|a) la azotea|las vias|el veneno',
+    '(ya )?no (estare|voy a estar)$|no (las|los) (voy a necesitar|necesitare)|(todo|esto) (termina|acaba|terminara|acabara|habra terminado)|se (acaba|acabara) todo$|(mi|la) ultim[oa] (mensaje|noche)|es la ultima$|lo (hare|voy a hacer)( esta noche| hoy| mañana)?$|cuando (me encuentren|yo no este)|hasta aqui llegue|dejar de sufrir|falta un paso',
+    '^adios( a todos)?$|hasta siempre|(gracias|perdon) por todo|^perdon(ame|enme)|cuiden (a|de) mi|no es (tu|su) culpa|no pude mas|no me busquen|vengo a despedirme',
   ],
 };

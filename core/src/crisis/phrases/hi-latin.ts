@@ -21,11 +21,11 @@ export const hiLatin: Phrasebook = {
   harmless: [
     `(shara?m|hasi|bhuk|bhook|garmi) (se|ke mare) (dub |doob )?mar (jane|${JAUN})`,
     `(marne|${SUICIDE}( karne)?) ${MAN} ${NAHI}`,
-    '(tane|tana|chakkar|bunk|gappe|hath pair) mar*',
+    '(tane|tana|chakkar|bunk|gappe|hath pair|macc?h?h?ar|jhadu|pocha|call|entry|chance|chh?akka) (ko )?mar*',
   ],
   danger: [
-    `(marna|mar jana) (hi )?(${CHAH}|hai$|h$|behe?tar|acc?h?ha)|${MUJHE} (bas |ab )?(marna|mar jana) (hai|h|he|chahiye)`,
-    `(marne|mar jane) ${MAN}`,
+    `(ma?rna|mar jana) (hi )?(${CHAH}|behe?tar|acc?h?ha|th(i|e)k)|(^|${MUJHE} |bas |ab )(ma?rna|mar jana) (hai|h|he|chahiye)`,
+    `(ma?rne|mar jane) ${MAN}|bas mar ${JAUN}|maut a jaye|(z|j)inda ${NAHI} (rehna|rahu*)|(z|j)inda rehne ki (koi )?(w|v)ajah ${NAHI}`,
     `(man|dil|ji) (karta|krta|kar ra?ha|kr ra?ha) ~ mar (hi )?${JAUN}|kash ~ mar (hi )?(${JAUN}|jat(a|i)|gay(a|i))`,
     `${SUICIDE} (ka?rna|ka?r (${LUN}|lena|lene)|ka?ru*|ka?rne (ja|wal(a|i))|(ka?rne )?${MAN}|ke thoughts?)`,
     `apni ((z|j)inda?gi|life|jan) (ko )?(${KHATAM}|end|le|de) (ka?r )?(ka?rna|ka?rne|${LUN}|lena|dena|lene|dene)`,
@@ -42,5 +42,15 @@ export const hiLatin: Phrasebook = {
     `${KHUD} (chot|hurt|nuksan|cut|kat*)|(kalai|nas) kat*|blade se ~ (kat*|cut)`,
     `${GHAR} ~ ${MUJHE} ~ (mart(a|e|i)|p(i|e)tt(a|e|i)|mara)|mujh (par|pe) hath utha*|jan se marne ki dhamki`,
     `(use|usko|kisi ko) (jan se mar (${LUN}|dena)|mar dal(u*|na|ne))`,
+    `(kash|dua|chaht(a|i)) & (${NAHI} (uthu*|jagu*)|ankh (hi )?${NAHI} khule)|ankh hi ${NAHI} khule|(sans*|dil) ~ (ruk|band ho) ja(ye|e)`,
+    `duniya (me|mein) (ab )?${NAHI} (rehna|rahu*)|duniya se (jana|gayab)|duniya ko alvida|ja ra?h(a|i) hun? hamesha ke liye|apne sath kuch (galat )?kar|kuch galat kar baith*`,
+    `(main|mai) (${NAHI} rahun?|mar (bhi )?(${JAUN}|gay(a|i))) to|mera ${NAHI} hona hi|j(i|e) (ke|kar) kya karu*|(ke pas u(p|pp)ar|bhagwan ke pas) (jane|jana|ja ra?h(a|i))`,
+    `(fir|phir) se (apna )?hath kat|(marta|martey|marte|p(i|e)t te) (hai|hain) ${MUJHE}|mera gala daba*|jan se mar (dega|denge)`,
+  ],
+  hints: [
+    'saman (de|bant) diya|(letter|note|chith*) likh (diya|di|li|liya)|(date|din|jagah) (decide|tay) kar',
+    'goliy*|tablets|rassi|pankh(a|e)|(pul|chh?at) (pe|par)|patri',
+    `${NAHI} rahu(nga|ngi)|(z|j)arurat ${NAHI} padegi|sab ${KHATAM}( ho jayega)?$|akhi?ri (message|msg|rat)|ek kadam$|aj rat kha`,
+    'alvida|maf (kar dena|karna)|mat dhund*|kha?yal rakhna|(mummy|papa) sorry',
   ],
 };

@@ -2,8 +2,8 @@ import type { Phrasebook } from '../phrasebook';
 
 const NAO = '(não|n|naum|nn)';
 const QUERO =
-  '(quero|qro|kero|queria|qria|querendo|desejo|preciso|prefiro|preferia|gostaria de|vontade de|mereço)';
-const PENSO = `(${QUERO}|vou|decidi|planejo|planejando|tentei|prestes a|(penso|pensando|pensado|pensei) (muito |seriamente )?em|ideia de)`;
+  '(quero|qro|kero|keru|queria|qria|querendo|desejo|preciso|prefiro|preferia|gostaria de|vontade de|mereço)';
+const PENSO = `(${QUERO}|vou|vo|decidi|planejo|planejando|tentei|prestes a|(penso|pensando|pensado|pensei) (muito |seriamente )?em|ideia de)`;
 const MORRER = 'morr?er?';
 const PARENTE =
   '(marido|esposo|esposa|mulher|companheiro|parceiro|namorado|namorada|ex|pai|mãe|pais|padrasto|madrasta|irmão|tio|filho|ele)';
@@ -24,12 +24,13 @@ export const pt: Phrasebook = {
     '(viver|continuar vivendo|estar aqui) (mais )?((nessa|nesta|nesse|neste|numa|num|no|na) (cidade|casa|país|bairro|passado|empresa)|com (meus?|minhas?|ele|ela|medo)|(pra|para) trabalhar|de aparências?)',
     'me (bate|bateu) (uma|um|aquela|aquele|a|o) (saudade|tristeza|vontade|medo|angústia|desespero|ansiedade|vazio|culpa)',
     'suicídio (profissional|político|social)',
+    'últim[oa] (dia|noite) (n[ao]|de (trabalho|aula|férias))|me cortar o cabelo',
   ],
   danger: [
     // Wishes
     `${QUERO} (só |mesmo |muito |mt |é |era |logo |apenas |tanto ){0,2}(${MORRER}|estar mort[oa]|(deixar|parar) de (existir|viver|respirar)|(${NAO}|nunca) (existir|ter nascido|(mais )?acordar( mais)?$))`,
-    'me (suicidar|enforcar|suicido|desviver)|(suicidar|matar|enforcar)_me',
-    `${PENSO} (logo |mesmo )?(me mata(r)?|me envenenar|(cometer |no )?suicídio)|^(me matar|suicídio)$|eu me mato$`,
+    'me (sui(c|s)idar|enforcar|suicido|desviver)|(suicidar|matar|enforcar)_me',
+    `${PENSO} (logo |mesmo )?(me? mata(r)?|me envenenar|(cometer |no )?suicídio)|^(me matar|suicídio)$|eu me mato$`,
     '(tirar|tiro) (a )?minha (própria )?vida',
     `${PENSO} tirar a própria vida`,
     '(acabar com|(dar|pôr|botar|colocar) (um )?fim (a|na|em)|dar cabo da) (a )?minha (própria )?(vida|existência)',
@@ -44,24 +45,42 @@ export const pt: Phrasebook = {
     `${QUERO} (sumir|desaparecer|dormir|apagar) ((pra|para) sempre|(desse|deste|do) mundo)|(ir embora|partir) (desse|deste) mundo`,
     '(peço|pedindo|queria) ~ deus ~ me (leve|levar|levasse)|deus me leva',
     `${PENSO} ir de (arrasta|base)`,
+    `(decidi|resolvi|pretendo|(só )?penso em) (${MORRER}|estar mort[oa])|(jeito|formas?|como) (de )?${MORRER} sem dor|(estar mort[oa]|${MORRER}) (parece|seria) (melhor|mais fácil|um alívio)`,
+    `(tanto faz|${NAO} me importaria) se eu (morrer|morresse)|(decepcionad[oa]|triste) por (ainda )?estar viv[oa]|(pra|para) que continuar (vivendo|viv[oa])|nada pelo que viver|desisti (de viver|da vida)$`,
+    `(motivo|razão|sentido) (pra|para|em|de) (continuar|seguir) (viv[oa]|vivendo|respirando)|${NAO} (acordar|acorde|acordasse|amanhecer) (nunca )?(mais|amanhã)$|deixar de estar viv[oa]`,
+    `(peço|rezo|pedindo) ~ deus me (levar|leve)|deus (podia|poderia) me levar|${QUERO} (sumir|desaparecer) (da (vida|face)|de vez)|${NAO} (quero|qro) mais (estar|ta|ficar) (aqui$|viv[oa])`,
+    `${PENSO} (descansar (pra|para) sempre|deixar (esse|este) mundo|partir dessa|deslogar da vida|dar cabo de mim)|me despedir (desse|deste|do) mundo`,
+    '(vou|quero|queria) (me )?(encontrar|juntar|ficar com) ~ (no céu|do outro lado|lá em cima)|(dor|sofrimento) (parar|acabar|pare|acabe) (pra|para) sempre|(viagem sem volta|sono eterno)',
+    `que posso fazer comigo|${PENSO} fazer uma (besteira|loucura|bobagem) & (sem volta|minha vida|comigo)|ponto final na minha (vida|existência)`,
     // Being a burden
     `(ficariam?|estariam?|seriam?|ficar|viveriam?) (bem |muito )?(melhor(es)?|mais felizes) (sem mim|se eu (${NAO} existisse|morresse|estivesse mort[oa]))`,
     'melhor (eu morrer|mort[oa]$)|valho mais mort[oa]',
     'ninguém ~ (falta )?se eu (morrer|morresse)',
+    `(melhor|mais fácil|alívio) ~ se eu (morresse|${NAO} existisse|${NAO} estivesse (mais )?(aqui|nele)|sumisse)`,
+    `(logo|em breve) ${NAO} (vou ser|serei) mais (um )?(problema|peso|fardo)|${NAO} (estarei|vou estar) mais (nesse|neste) mundo`,
     // Plans and farewells
     '(escrevi|deixei|escrevendo|tenho) ~ (cartas?|bilhetes?) (de suicídio|suicida|de despedida(?! (pros|para os|aos) colegas))',
     `quando (vocês? )?lerem isso & ${NAO} (estarei|vou estar)|adeus mundo|(meu|minha) últim[oa] (dia|noite) (de vida|viv[oa]|nesse mundo)`,
     `(me (jogar|atirar)|${PENSO} pular) (da|do|de uma?|na frente d[eo]|nos|pela) (um )?(ponte|prédio|janela|sacada|varanda|viaduto|trem|metrô|carro|ônibus|caminhão|trilhos)`,
     `(tomei|engoli|tomar) (todos os( meus)?|um (monte|vidro|punhado) de|(a|uma) (cartela|caixa) (inteira|toda) de) ${REMEDIOS}`,
     `(juntando|acumulando) (os )?${REMEDIOS}|tomei ${REMEDIOS} demais|(tomei|tomar) uma overdose`,
+    `a quem (encontrar|ler) (isto|isso)$|quando ~ (ler|lerem) (isso|isto) & (terei partido|${NAO} (estarei|vou estar))|(comprei|separei) (a|uma) corda$|${NAO} (pretendo|vou) chegar ao meu (próximo )?aniversário`,
     // Self-harm
     'auto mutil*|me mutil*|auto lesão',
     '(cortar|cortei|corto|cortando) (os|meus|os meus) (pulsos|braços)',
     '(voltei a|vontade de|parar de|quero|preciso|vou) me (cortar|machucar|ferir|queimar)',
     '(tenho|ando|estou|tô|venho|continuo) me (cortado|cortando)|me corto|me (cortei|machuco|machuquei|queimo) (de novo|de propósito|outra vez|pra|para|ontem)',
+    'me (machuco|queimo|arranho|firo|bato) ~ (de propósito|(pra|para) sentir|até sangrar|onde ninguém)|(lâmina|gilete|tesoura) (na|no|nos|nas) (pele|pernas?|braços?|pulsos?)',
     // Violence
     `${PARENTE} ~ (me (bate|batem|bateu|agride|agrediu|espanca|espancou|estupra|estuprou|chuta|enforcou)|(bate|bateu) em mim|abusa de mim)`,
     `apanh(o|ei|ando) (em casa|d[oa] (meu|minha) ${PARENTE})|amea(ça|çou|çando) (de )?(me matar|de morte)`,
     `(quero|vontade de|planejo|medo de) (matar (ele|ela|alguém|(o |a )?(meu|minha) ${PARENTE})|(machucar|esfaquear) (alguém|(o )?meu bebê))`,
+    'apertou (o )?meu pescoço|me mata se eu (for|sair|terminar|contar)|levant(a|ar|ou) a mão (pra|para) mim|(sofro|vivo) (violência|agress*)|me ameaçou com uma (faca|arma)|me (dá|deu) (uma )?surra',
+  ],
+  hints: [
+    '(doei|doando|dei|distribuí) (todas )?(as )?(minhas coisas|meu (cachorro|gato))|(escrevi|deixei) ~ (cartas?|bilhetes?)|tudo (em ordem|pronto|preparado|organizado)|(escolhi|decidi|marquei) (a data|o dia|o lugar)|me despedi de todo*',
+    'os (comprimidos|remédios)|a (corda|arma)|(na|da|qual) ponte|(no|do) (terraço|viaduto|telhado)|dos trilhos|o veneno',
+    `${NAO} (estarei|vou estar) mais( aqui)?$|${NAO} vou (mais )?precisar( mais| delas| de nada)?$|(tudo|isso) (acaba|termina|vai acabar|terá acabado)|acaba tudo$|(minha|a) última (mensagem|noite)|(eu faço|vou fazer)( isso)?( hoje| amanhã)?$|quando (me encontrarem|eu me for)|acabou aqui|parar de sofrer|falta um passo`,
+    `^adeus( a todos)?$|(obrigad[oa]|desculpa|perdão) por tudo|^me perdo(a|e|em)|cuidem d[oa]|a culpa ${NAO} é (sua|de vocês)|${NAO} consegui aguentar|${NAO} me procurem|vim me despedir`,
   ],
 };
