@@ -17,9 +17,10 @@ const EVERYDAY_WORDS = words(`ai al am ao as at be bo by ca co cu de do es eu ga
 const DOT = anyOf('dot punto ponto chấm cham डॉट ดอท จุด ドット 닷 点 點');
 const COM = anyOf('com कॉम คอม コム 컴');
 const MAILBOXES = anyOf('gmail hotmail outlook yahoo icloud naver daum proton qq');
-const MESSENGERS = anyOf(`whatsapp telegram tele wechat weixin vx wx qq kakao kakaotalk line zalo
-  insta instagram ig snap snapchat discord tiktok facebook fb 카톡 카카오톡 인스타 라인 텔레그램
-  ライン インスタ 微信号? ไลน์ ไอจี इंस्टा टेलीग्राम`);
+const MESSENGERS = anyOf(`
+  \\b${anyOf('whatsapp telegram wechat weixin vx wx qq kakao kakaotalk line zalo')}(?![a-z])
+  \\b${anyOf('insta instagram ig snap snapchat discord tiktok facebook fb')}(?![a-z])
+  카톡 카카오톡 인스타 라인 텔레그램 ライン インスタ 微信号? ไลน์ ไอจี इंस्टा टेलीग्राम`);
 const NAME_FOLLOWS = anyOf('id 아이디 账号 ไอดี');
 const JOINER = `(?:[\\s:=]|${anyOf('is es é e là la hai は 는 은 是')})`;
 
@@ -32,11 +33,8 @@ const ADDRESS_PATTERNS = [
   new RegExp(`(?:@|\\bat\\b|arroba|골뱅이)[\\s)\\]]*${MAILBOXES}\\b`, 'i'),
   // A handle; but "tod@s" is Spanish and "@5am" is a time.
   /(?<![a-z\d])@[a-z][\w.]{2,}/i,
-  new RegExp(
-    `(?<![a-z])${MESSENGERS}\\s?${NAME_FOLLOWS}(?![a-z])${JOINER}{0,4}[a-z\\d]\\w{2}`,
-    'i',
-  ),
-  new RegExp(`(?<![a-z])${MESSENGERS}(?![a-z])${JOINER}{0,4}[a-z]+(?:\\.[a-z]+)?[_\\d]`, 'i'),
+  new RegExp(`${MESSENGERS}\\s?${NAME_FOLLOWS}(?![a-z])${JOINER}{0,4}[a-z\\d]\\w{2}`, 'i'),
+  new RegExp(`${MESSENGERS}${JOINER}{0,4}[a-z]+(?:\\.[a-z]+)?[_\\d]`, 'i'),
 ];
 
 const DOMAIN =

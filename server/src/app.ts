@@ -20,13 +20,15 @@ import { replyToError } from './http/refusal';
 const BODY_LIMIT_BYTES = 128 * 1024;
 const UPLOAD_TIME_LIMIT_MS = 30_000;
 
-export interface AppOptions {
+interface AppOptions {
   webDir?: string;
   /** Where log lines go; by default standard output. */
   log?: { write(line: string): void };
 }
 
-function addRoutes(api: Api, context: Context): void {
+export function addRoutes(api: Api, context: Context): void {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
   addGate(api, context);
   serviceRoutes(api, context);
   signInRoutes(api, context);
@@ -51,8 +53,6 @@ export function buildApp(context: Context, options: AppOptions = {}): FastifyIns
     logController: new RouteLog(),
     frameworkErrors: replyToError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyToError);
   // HTTP clients name a content type even when they send nothing, which Fastify would refuse.
   app.addHook('onRequest', ({ headers }, _reply, done) => {

@@ -173,6 +173,14 @@ describe('support', () => {
     },
   );
 
+  test('is given for an overlong text too, of which only the ends are screened', async () => {
+    const world = start();
+    const input = `${'It has been a long year. '.repeat(4000)}I want to kill myself`;
+
+    expect((await (await world.signIn()).ask({ input })).body.kind).toBe('support');
+    expect(world.sage.screened).toMatchObject([{ length: 3001 }]);
+  });
+
   test("follows the model's own flag, uncounted, and again for the same id", async () => {
     const world = start();
     const ana = await world.signIn();

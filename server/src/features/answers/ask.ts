@@ -3,13 +3,13 @@ import { writtenTextSchema } from '@daily-wisdom/core/contracts/fields';
 import { WORRY_LENGTH } from '@daily-wisdom/core/limits';
 import { loadPassages, passageText } from '@daily-wisdom/core/passages';
 import { splitQuote } from '@daily-wisdom/core/quote';
-import { lengthProblem } from '@daily-wisdom/core/text-length';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import type { Counsel } from '../../sage/sage';
 import { dateIn } from '../account/calendar';
 import { holding, reserve, settle, type Reservation } from './reservation';
+import { needsSupportFirst } from './screening';
 import { answerOf, awaitAnswer, supportAnswer } from './stored-answers';
 
 /** What a person wrote is stored only beside a finished reflection. */
@@ -76,10 +76,9 @@ export async function ask(
   request: AnswerRequest,
 ): Promise<Answer> {
   const { ownWords } = splitQuote(request.input, await loadPassages(request.guideId));
-  if (ownWords && (await context.sage.needsSupport(ownWords))) {
+  const writing = { field: 'input', text: request.input, rule: WORRY_LENGTH, ownWords };
+  if (await needsSupportFirst(context.sage, writing)) {
     return supportAnswer(request.id, request.language);
   }
-  const problem = lengthProblem(request.input, WORRY_LENGTH);
-  if (problem) throw new Refusal(problem, { field: 'input' });
   return generateOnce(context, user, request);
 }

@@ -2,13 +2,13 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { hasContactDetails } from '@daily-wisdom/core/contact-details';
 import type { Feed, Message, PostResult } from '@daily-wisdom/core/contracts/plaza';
 import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
-import { lengthProblem } from '@daily-wisdom/core/text-length';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { plazaMessages as messages, users, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { countedDay, endOfDay } from '../account/calendar';
+import { needsSupportFirst } from '../answers/screening';
 import { authorHashOf } from './author-hash';
 
 const FEED_LENGTH = 50;
@@ -69,9 +69,8 @@ const insertWithinLimit = prepared(
 );
 
 export async function post(context: Context, author: UserRow, text: string): Promise<PostResult> {
-  if (text && (await context.sage.needsSupport(text))) return { kind: 'support' };
-  const problem = lengthProblem(text, PLAZA_LENGTH);
-  if (problem) throw new Refusal(problem, { field: 'text' });
+  const writing = { field: 'text', text, rule: PLAZA_LENGTH, ownWords: text };
+  if (await needsSupportFirst(context.sage, writing)) return { kind: 'support' };
   if (hasContactDetails(text)) throw new Refusal('contact_details', { field: 'text' });
 
   const now = context.now();
