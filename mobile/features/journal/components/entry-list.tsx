@@ -36,6 +36,7 @@ export function EntryList({ journal }: { journal: Journal }): ReactElement {
   );
   return (
     <LegendList
+      testID="journal-list"
       data={journal.entries}
       keyExtractor={keyOf}
       renderItem={rowOf}

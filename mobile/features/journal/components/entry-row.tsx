@@ -8,7 +8,7 @@ import { MoodMark, TagList } from './entry-marks';
 
 export function EntryRow({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
-  const { date, words, quote, reference, refused, open } = useEntryRow(entry);
+  const { date, words, afterword, quote, reference, refused, open } = useEntryRow(entry);
   return (
     <Pressable
       role="button"
@@ -28,6 +28,11 @@ export function EntryRow({ entry }: { entry: Entry }): ReactElement {
         </Text>
       )}
       {words !== '' && <Text numberOfLines={quote ? 2 : 3}>{words}</Text>}
+      {afterword !== '' && (
+        <Text look="soft" numberOfLines={2}>
+          {afterword}
+        </Text>
+      )}
       {reference && <Text look="fine">{reference}</Text>}
       <TagList tags={entry.tags} />
       {refused && <Text look="problem">{t('journal.refused')}</Text>}

@@ -11,8 +11,10 @@ import { entryDate } from '../model/entry-date';
 
 interface EntryRow {
   date: string;
-  /** The person's own: their note, or else what they wrote to the sage. */
+  /** What the person wrote to the sage, or else their note. */
   words: string;
+  /** Their note on an answer. */
+  afterword: string;
   /** Shown where the passage is what was kept. */
   quote: { text: string; fontFamily: string } | null;
   reference: string | null;
@@ -23,11 +25,12 @@ interface EntryRow {
 export function useEntryRow(entry: Entry): EntryRow {
   const language = useLanguage();
   const passage = usePassage(entry.passageId);
-  const words = entry.text || (entry.answer?.input ?? '');
+  const words = entry.answer?.input ?? entry.text;
   const quoted = passage && (entry.kind === 'passage' || !words);
   return {
     date: entryDate(entry, language),
     words,
+    afterword: entry.answer ? entry.text : '',
     quote: quoted
       ? { text: passageText(passage, language).text, fontFamily: PASSAGE_FONTS[language].family }
       : null,

@@ -82,7 +82,11 @@ export function useJournal(): Journal {
     showMore: () => {
       if (entries.length === limit) setView({ query, limit: limit + Math.max(BATCH, limit >> 1) });
     },
-    add: () => goTo('NoteEditor', {}),
+    add: () => {
+      // A search would hide the new note.
+      setView({ query: '', limit });
+      goTo('NoteEditor', {});
+    },
     retry: requestSync,
     openToday: () => goToTab('Today'),
     unlock: () => goTo('Paywall'),

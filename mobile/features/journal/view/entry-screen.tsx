@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/molecules/banner';
 import { Blank } from '@/components/molecules/blank';
-import { Letter, OwnWords } from '@/components/molecules/letter';
+import { Letter } from '@/components/molecules/letter';
 import { PassageBlock } from '@/components/molecules/passage-block';
 import { Body, Screen } from '@/components/molecules/screen';
 import { Button } from '@/components/ui/button';
@@ -38,7 +38,6 @@ function OwnEntry({ id }: { id: string }): ReactElement {
     <>
       <IconButton glyph={Pencil} label={t('journal.edit')} onPress={detail.edit} />
       {share && <IconButton glyph={Share} label={t('journal.share')} onPress={share} />}
-      <IconButton glyph={Trash} label={t('journal.delete')} onPress={detail.askToDelete} />
     </>
   );
   return (
@@ -58,7 +57,22 @@ function OwnEntry({ id }: { id: string }): ReactElement {
             <PassageBlock passage={passage} />
           </View>
         )}
-        {entry.text !== '' && <OwnWords text={entry.text} />}
+        {entry.text !== '' && (
+          <View className="gap-1 rounded-composer bg-accent px-4 py-3">
+            {passage && <Text look="label">{t('journal.noteLabel')}</Text>}
+            <Text look="reading" selectable>
+              {entry.text}
+            </Text>
+          </View>
+        )}
+        <View className="grow justify-end">
+          <Button
+            look="outline"
+            glyph={Trash}
+            label={t('journal.delete')}
+            onPress={detail.askToDelete}
+          />
+        </View>
       </Body>
       <Sheet
         open={detail.confirming}

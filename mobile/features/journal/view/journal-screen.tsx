@@ -36,12 +36,13 @@ function OwnJournal(): ReactElement {
   const { t } = useTranslation();
   const journal = useJournal();
   const listing = journal.stage === 'entries';
+  // The unseen border keeps a full-size target around a button that fits the header.
   const add = (
     <Button
-      look={listing ? 'filled' : 'outline'}
+      look={listing ? 'filled' : 'quiet'}
       label={t('journal.add')}
       onPress={journal.add}
-      className="mr-3 min-h-11"
+      className="mr-2 min-h-11 rounded-[14px] border-4 border-background px-3 py-1"
     />
   );
   return (

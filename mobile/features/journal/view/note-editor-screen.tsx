@@ -18,13 +18,8 @@ function Editor({ id }: { id?: string }): ReactElement {
   const { t } = useTranslation();
   const editor = useNoteEditor(id);
   const { draft, problems, change } = editor;
-  const save = <Button label={t('journal.save')} onPress={editor.save} className="mr-3 min-h-11" />;
   return (
-    <Screen
-      title={t(id ? 'journal.editNote' : 'journal.newNote')}
-      onBack={editor.back}
-      actions={save}
-    >
+    <Screen title={t(id ? 'journal.editNote' : 'journal.newNote')} onBack={editor.back}>
       <FormBody>
         <MoodPicker value={draft.mood} onChange={(mood) => change({ mood })} />
         <Composer
@@ -35,7 +30,9 @@ function Editor({ id }: { id?: string }): ReactElement {
           max={NOTE_LENGTH.max}
           problem={problems.text}
           className="min-h-40"
-        />
+        >
+          <Button label={t('journal.save')} onPress={editor.save} className="px-5" />
+        </Composer>
         {editor.tagsOpen ? (
           <View className="gap-1.5">
             <Field
