@@ -37,7 +37,9 @@ export default {
       full: '999px',
     },
     extend: {
-      colors: Object.fromEntries(tokens.map(([name]) => [name, `hsl(var(--${name}))`])),
+      colors: Object.fromEntries(
+        tokens.map(([name]) => [name, `hsl(var(--${name}) / <alpha-value>)`]),
+      ),
     },
   },
   plugins: [

@@ -23,7 +23,7 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export async function eventually<T>(what: string, look: () => Promise<T> | T, seconds = 90) {
+async function eventually<T>(what: string, look: () => Promise<T> | T, seconds = 90) {
   for (let tries = 0; tries < seconds * 10; tries += 1) {
     const found = await look();
     if (found) return found;

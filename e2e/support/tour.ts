@@ -53,7 +53,7 @@ export async function tour(
   await tap(t.today.breathe);
   await visit('breathe');
   await tap(t.breathe.begin);
-  await phone.text(t.breathe.hold).waitFor();
+  await page.getByText(t.breathe.hold, { exact: true }).waitFor();
   await thenBack('breathe-hold');
 
   await tap(t.today.write);

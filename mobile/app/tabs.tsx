@@ -5,7 +5,8 @@ import { TabBar } from '@/components/molecules/tab-bar';
 import { JournalScreen } from '@/features/journal/view/journal-screen';
 import { PlazaScreen } from '@/features/plaza/view/plaza-screen';
 import { ProfileScreen } from '@/features/profile/view/profile-screen';
-import { ReminderOffer } from '@/features/reminder/view/reminder-offer';
+import { ReminderOffer } from '@/features/reminder/components/reminder-offer';
+import { useReminder } from '@/features/reminder/view-model/use-reminder';
 import { ReminderSettings } from '@/features/reminder/view/reminder-settings';
 import { TodayScreen } from '@/features/today/view/today-screen';
 import { goToTab } from '@/shared/navigation/navigator';
@@ -14,7 +15,9 @@ import { TABS, type Tab } from '@/shared/navigation/routes';
 const { Navigator, Screen } = createBottomTabNavigator<Record<Tab, undefined>>();
 
 function TodayTab(): ReactElement {
-  return <TodayScreen focused={useIsFocused()} offer={<ReminderOffer />} />;
+  const { offering, answerOffer } = useReminder();
+  const offer = offering && <ReminderOffer onAnswer={answerOffer} />;
+  return <TodayScreen focused={useIsFocused()} offer={offer} />;
 }
 
 function PlazaTab(): ReactElement {

@@ -11,7 +11,7 @@ import { PassageBlock } from './passage-block';
 
 export function OwnWords({ text }: { text: string }): ReactElement {
   return (
-    <View className="max-w-[88%] self-end rounded-composer rounded-br-sm bg-accent px-4 py-3">
+    <View className="max-w-[88%] self-end rounded-composer rounded-br-sm bg-primary/20 px-4 py-3">
       <Text selectable>{text}</Text>
     </View>
   );

@@ -4,24 +4,10 @@ import { passageText, type Passage } from '@daily-wisdom/core/passages';
 import { referenceText } from '@daily-wisdom/core/reference';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
-import { classes } from '@/lib/classes';
+import { Platform, View } from 'react-native';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { PASSAGE_FONTS } from '@/shared/passages/fonts';
 import { Text } from '../ui/text';
-
-/** The share of the screen that a featured passage may cover before it steps down a size. */
-const MOST_COVER = 0.26;
-const SMALLEST = 22;
-
-/** The largest size from 28 down at which the passage leaves the page mostly empty. */
-function featuredSize(text: string, leading: number, screenArea: number): number {
-  // In ems: Han, kana and Hangul are square, marks take no room, and other letters about half.
-  const squares = text.match(/[\u3000-\ud7af\uff00-\uffef]/g)?.length ?? 0;
-  const width = squares + (text.replace(/\p{Mn}/gu, '').length - squares) / 2;
-  const fitting = Math.sqrt((screenArea * MOST_COVER) / (width * leading));
-  return Math.max(SMALLEST, Math.min(28, Math.floor(fitting)));
-}
 
 /** Android breaks Korean between any two syllables; a word joiner keeps each word whole. */
 function breakable(text: string, language: Language): string {
@@ -36,21 +22,17 @@ function scalable(points: number): number {
 
 interface PassageBlockProps {
   passage: Passage;
-  /** As large as the screen allows, for when the passage is all there is. */
-  featured?: boolean;
+  size?: number;
 }
 
 /** A passage in the serif of its script, with its guide and reference small below it. */
-export function PassageBlock({ passage, featured = false }: PassageBlockProps): ReactElement {
+export function PassageBlock({ passage, size = 22 }: PassageBlockProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width, height } = useWindowDimensions();
   const shown = passageText(passage, language);
   const { family, leading } = PASSAGE_FONTS[language];
-  const area = Math.min(width, 520) * height;
-  const size = featured ? featuredSize(shown.text, leading, area) : SMALLEST;
   return (
-    <View className={classes('items-center', featured ? 'gap-6' : 'gap-4')}>
+    <View className="items-center gap-5">
       <Text
         testID="passage"
         textBreakStrategy="balanced"

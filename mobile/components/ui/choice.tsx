@@ -51,13 +51,17 @@ export function ChoiceRow<Value extends string | number>(
 ): ReactElement {
   const { label, options, nameOf, value, onChange } = props;
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap justify-between gap-y-2"
+    >
       {options.map((option) => (
         <Choice
           key={option}
           chosen={option === value}
           onChoose={() => onChange(option)}
-          className="min-w-[30%] max-w-full grow rounded-button px-2"
+          className="min-w-[32%] max-w-full rounded-button px-2"
         >
           <Text className={classes('text-center text-sm', option === value && 'font-semibold')}>
             {nameOf(option)}

@@ -23,7 +23,7 @@ export function Sheet({ open, onClose, title, body, children }: SheetProps): Rea
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
       <Dialog.Portal>
-        <View className="absolute inset-0 justify-end web:fixed">
+        <View accessibilityViewIsModal className="absolute inset-0 justify-end web:fixed">
           <Dialog.Overlay className="absolute inset-0 bg-black/50" />
           <FadeIn>
             <Dialog.Content

@@ -8,7 +8,7 @@ import { failureOf } from '../api/failure';
 import { adoptAccount, deviceTimezone, useAccount } from './session';
 
 /** Sends the settings that changed here, and takes the account as the server has it. */
-export async function refreshAccount(api: Api): Promise<null> {
+async function refreshAccount(api: Api): Promise<null> {
   const userId = currentUserId();
   const sent: Partial<Settings> = { ...personal$.unsentSettings.peek() };
   let account = await (Object.keys(sent).length > 0 ? api.changeSettings(sent) : api.account());

@@ -10,7 +10,7 @@ import { goBack } from '@/shared/navigation/navigator';
 
 const SECTIONS = [
   ['about.passagesTitle', 'about.passages'],
-  ['about.reflectionsTitle', 'answer.disclaimer'],
+  ['about.reflectionsTitle', 'about.reflections'],
   ['about.privacyTitle', 'about.privacy'],
 ] as const;
 

@@ -45,7 +45,7 @@ export function BreathCircle(props: BreathCircleProps): ReactElement {
     <View aria-hidden style={box} className="items-center justify-center self-center">
       <View style={box} className="absolute rounded-full border border-primary" />
       <Animated.View testID="breath-circle" style={[{ position: 'absolute' }, style]}>
-        <View style={box} className="rounded-full bg-accent" />
+        <View style={box} className="rounded-full bg-primary/20" />
       </Animated.View>
       {children}
     </View>

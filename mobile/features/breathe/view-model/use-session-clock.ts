@@ -37,7 +37,7 @@ export function useSessionClock(totalMs: number): SessionClock {
     const tick = (): void => {
       const elapsed = Math.min(totalMs, fromMs + performance.now() - startedAt);
       setElapsedMs(elapsed);
-      timer = setTimeout(tick, 1000 - (elapsed % 1000));
+      timer = setTimeout(tick, Math.ceil(1000 - (elapsed % 1000)));
     };
     tick();
     const leaving = AppState.addEventListener('change', (state) => {

@@ -13,9 +13,8 @@ import { Body, Screen } from '@/components/molecules/screen';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useAccount } from '@/shared/account/session';
-import { askToSignIn } from '@/shared/navigation/with-account';
 import { MessageRow } from '../components/message-row';
+import { useEntrance } from '../view-model/use-entrance';
 import { useFeed } from '../view-model/use-feed';
 import { usePost } from '../view-model/use-post';
 
@@ -95,16 +94,17 @@ function Square({ focused }: { focused: boolean }): ReactElement {
 
 export function PlazaScreen({ focused }: { focused: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { member, signIn } = useEntrance();
   return (
     <Screen title={t('tabs.Plaza')}>
-      {useAccount() ? (
+      {member ? (
         <Square focused={focused} />
       ) : (
         <Body>
           <Blank
             title={t('plaza.guestTitle')}
             body={t('plaza.guestBody')}
-            action={{ label: t('common.signIn'), onPress: askToSignIn }}
+            action={{ label: t('common.signIn'), onPress: signIn }}
           />
         </Body>
       )}

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { GuidePicker } from '@/components/molecules/guide-picker';
 import { LanguagePicker } from '@/components/molecules/language-picker';
 import { Body, Screen } from '@/components/molecules/screen';
-import { usePreferences } from '@/shared/account/use-preferences';
-import { goBack } from '@/shared/navigation/navigator';
+import { usePreferenceScreen } from '../view-model/use-preference-screen';
 
 export function GuidesScreen(): ReactElement {
   const { t } = useTranslation();
+  const { guide, back } = usePreferenceScreen();
   return (
-    <Screen title={t('profile.guide')} onBack={goBack}>
+    <Screen title={t('profile.guide')} onBack={back}>
       <Body>
-        <GuidePicker {...usePreferences().guide} />
+        <GuidePicker {...guide} />
       </Body>
     </Screen>
   );
@@ -19,10 +19,11 @@ export function GuidesScreen(): ReactElement {
 
 export function LanguagesScreen(): ReactElement {
   const { t } = useTranslation();
+  const { language, back } = usePreferenceScreen();
   return (
-    <Screen title={t('profile.language')} onBack={goBack}>
+    <Screen title={t('profile.language')} onBack={back}>
       <Body>
-        <LanguagePicker {...usePreferences().language} />
+        <LanguagePicker {...language} />
       </Body>
     </Screen>
   );

@@ -21,7 +21,7 @@ export function BreathingMark({ guideId }: { guideId: GuideId }): ReactElement {
   return (
     <View className="h-32 w-32 items-center justify-center">
       <Animated.View style={[{ position: 'absolute' }, style]}>
-        <View className="h-32 w-32 rounded-full bg-accent" />
+        <View className="h-32 w-32 rounded-full bg-primary/20" />
       </Animated.View>
       <Emblem guideId={guideId} />
     </View>

@@ -10,7 +10,7 @@ import { device$ } from '@/database/device/state';
 import { keepPassage, useKept } from '@/database/journal/state';
 import { personal$ } from '@/database/personal/state';
 import { useAccount } from '@/shared/account/session';
-import { useTodayKey } from '@/shared/day/date';
+import { todayKey, useTodayKey } from '@/shared/day/date';
 import { guestDaysLeft } from '@/shared/day/guest-days';
 import { formatDate, noonOf } from '@/shared/i18n/dates';
 import { useLanguage } from '@/shared/i18n/i18n';
@@ -50,7 +50,7 @@ function useVisit(dateKey: string, showing: boolean, guest: boolean): void {
   useEffect(() => {
     if (!showing) return undefined;
     const count = (): void => {
-      if (AppState.currentState === 'background') return;
+      if (AppState.currentState === 'background' || dateKey !== todayKey()) return;
       const withToday = (dates: string[]): string[] => [...new Set([...dates, dateKey])];
       personal$.visits.set((dates) => withToday(dates).slice(-7));
       if (guest) device$.guestDaysUsed.set(withToday);

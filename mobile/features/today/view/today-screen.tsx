@@ -6,12 +6,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Blank } from '@/components/molecules/blank';
-import { Emblem } from '@/components/molecules/emblem';
-import { Halo } from '@/components/molecules/halo';
-import { PassageBlock } from '@/components/molecules/passage-block';
 import { Body, Screen } from '@/components/molecules/screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { FeaturedPassage } from '../components/featured-passage';
+import { HaloedEmblem } from '../components/haloed-emblem';
 import { QuietAction } from '../components/quiet-action';
 import { WeekMarks } from '../components/week-marks';
 import { useToday, type Word } from '../view-model/use-today';
@@ -42,18 +41,15 @@ export function TodayScreen({ focused, offer }: TodayScreenProps): ReactElement 
   const { t } = useTranslation();
   const today = useToday(focused);
   const { word, guestDaysLeft } = today;
-  const emblem = (
-    <Halo>
-      <Emblem guideId={today.guideId} />
-    </Halo>
-  );
+  const extraHeight =
+    (offer ? 96 : 0) + (today.practised ? 56 : 0) + (guestDaysLeft === null ? 0 : 30);
 
   if (today.walled) {
     return (
       <Screen title={today.date}>
         <Body>
           <View className="grow justify-center">
-            {emblem}
+            <HaloedEmblem guideId={today.guideId} />
             <View>
               <Blank
                 title={t('today.wallTitle')}
@@ -72,10 +68,7 @@ export function TodayScreen({ focused, offer }: TodayScreenProps): ReactElement 
     <Screen title={today.date} actions={<WeekMarks week={today.week} />}>
       {word && (
         <Body className="gap-3 pb-4">
-          <View className="grow justify-center gap-7 px-1 py-2">
-            {emblem}
-            <PassageBlock passage={word.passage} featured />
-          </View>
+          <FeaturedPassage passage={word.passage} extraHeight={extraHeight} />
           {offer}
           {today.practised && (
             <View className="flex-row flex-wrap items-center justify-center">

@@ -1,16 +1,18 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import type { GuideId } from '@daily-wisdom/core/guides';
+import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { Emblem } from '@/components/molecules/emblem';
 import { usePalette } from '@/lib/palette';
 
-/** A soft round light behind an emblem. It takes only the emblem's room. */
-export function Halo({ children }: { children: ReactNode }): ReactElement {
+/** The guide's emblem in a soft round light. */
+export function HaloedEmblem({ guideId }: { guideId: GuideId }): ReactElement {
   const color = usePalette()('primary');
   const id = useId();
   return (
-    <View className="items-center justify-center self-center">
+    <View className="mt-6 items-center justify-center self-center">
       <View aria-hidden className="pointer-events-none absolute">
-        <Svg width={168} height={168} viewBox="0 0 2 2">
+        <Svg width={140} height={140} viewBox="0 0 2 2">
           <Defs>
             <RadialGradient id={id}>
               <Stop offset={0} stopColor={color} stopOpacity={0.26} />
@@ -21,7 +23,7 @@ export function Halo({ children }: { children: ReactNode }): ReactElement {
           <Circle cx={1} cy={1} r={1} fill={`url(#${id})`} />
         </Svg>
       </View>
-      {children}
+      <Emblem guideId={guideId} />
     </View>
   );
 }
