@@ -1,6 +1,8 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Root } from '@/app/root';
+import '@/app/shell';
 import { services } from '@/app/services';
 import { device$ } from '@/database/device/state';
 import { newId } from '@/lib/ids';
@@ -107,6 +109,7 @@ AppState.addEventListener.mockImplementation((_, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 });
+notifyManager.setScheduler((flush) => void Promise.resolve().then(flush));
 // Nothing may outlive a test: no cache timers, and no waiting between retries.
 queryClient.setDefaultOptions({
   queries: { gcTime: Infinity, retry: false },
