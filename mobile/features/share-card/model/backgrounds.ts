@@ -138,13 +138,13 @@ function night(): Background {
   const pole = { x: CENTRE, y: 640 };
   const trails = Array.from({ length: 17 * 9 }, (_, index) => {
     const ring = Math.floor(index / 9);
-    const start = ((index % 9) + scatter(ring, 0) + scatter(index, 1) * 0.3) * ((2 * Math.PI) / 9);
+    const start = ((index % 9) + scatter(ring, 5) + scatter(index, 1) * 0.3) * ((2 * Math.PI) / 9);
     return { radius: 612 + ring * 14, start, end: start - 0.14 - scatter(index, 2) * 0.3 };
   });
   const stars = trails.map(({ radius, end }, index) => {
     const [x, y] = [pole.x + radius * Math.cos(end), pole.y - radius * Math.sin(end)];
     if (Math.min(x, y, CARD.width - x) < 22) return '';
-    return index % 3 ? disc(x, y, 2.2 + scatter(index, 3) * 1.2) : spark(x, y, 14);
+    return index % 4 ? disc(x, y, 2.2 + scatter(index, 3) * 1.2) : spark(x, y, 14);
   });
   return {
     wash: {
