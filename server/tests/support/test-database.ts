@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { openEmbedded, openPostgres, type OpenDatabase } from '../../src/db/database';
 
@@ -25,11 +26,19 @@ export async function query<Row extends pg.QueryResultRow>(
   }
 }
 
-/** A migrated database for one test file: on PostgreSQL if TEST_DATABASE_URL is set, else PGlite. */
-export async function openTestDatabase(): Promise<OpenDatabase> {
+/**
+ * A database for one test file: on PostgreSQL if TEST_DATABASE_URL is set, else PGlite. It is
+ * filled from `dump` before the migrations run.
+ */
+export async function openTestDatabase(dump = ''): Promise<OpenDatabase> {
   const cluster = process.env.TEST_DATABASE_URL;
-  if (!cluster) return openEmbedded();
+  if (!cluster) {
+    const client = new PGlite();
+    await client.exec(dump);
+    return openEmbedded(client);
+  }
   const url = await createDatabase(cluster);
+  await query(url, dump);
   const { db, close } = await openPostgres(url);
   return {
     db,
