@@ -11,7 +11,7 @@ import { providerRoutes } from './features/providers/routes';
 import { serviceRoutes } from './features/service/routes';
 import { signInRoutes } from './features/sign-in/routes';
 import type { Api } from './http/api';
-import { addBrowserRules, addWebApp } from './http/browsers';
+import { addWebApp, allowLoopbackOrigins } from './http/browsers';
 import { addGate } from './http/gate';
 import { describeError, RouteLog } from './http/logging';
 import { replyToError } from './http/refusal';
@@ -61,9 +61,9 @@ export function buildApp(context: Context, options: AppOptions = {}): FastifyIns
     done();
   });
   app.register(async (site) => {
-    await addBrowserRules(site, settings.demo);
+    if (settings.demo) await allowLoopbackOrigins(site);
     await site.register(async (api: Api) => addRoutes(api, context));
-    await addWebApp(site, options.webDir);
+    await site.register((pages) => addWebApp(pages, options.webDir));
   });
   return app;
 }

@@ -34,6 +34,17 @@ describe('rates', () => {
     expect(await from(two, '192.0.2.1')).toBe(401);
   });
 
+  test('and senders are told apart among requests that arrive together', async () => {
+    const world = start();
+    const members = await times(5, () => world.signIn());
+    const clients = [...members, world.guest, ...members.toReversed()];
+    const oneByOne = [];
+    for (const client of clients) oneByOne.push(await client.call('GET', '/me'));
+
+    expect(await Promise.all(clients.map((client) => client.call('GET', '/me')))).toEqual(oneByOne);
+    expect(new Set(oneByOne.map(({ body }) => JSON.stringify(body))).size).toBe(6);
+  });
+
   test('are tighter for signing in, which leaves the rest alone', async () => {
     const world = start({ env: { RATE_LIMIT_PER_MINUTE: '' } });
     world.pass(10 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Session } from '@daily-wisdom/core/contracts/auth';
 import { LANGUAGES } from '@daily-wisdom/core/languages';
-import { sessions, signInCodes } from '../src/db/schema';
+import { requestCounts, sessions, signInCodes } from '../src/db/schema';
 import { sweepExpired } from '../src/db/sweep';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/durations';
 import { createMailer } from '../src/mailer';
@@ -129,6 +129,7 @@ describe('a session', () => {
     expect((await idle.call('GET', '/me')).status).toBe(401);
     await sweepExpired(db, world.now);
     expect([await db.$count(sessions), await db.$count(signInCodes)]).toEqual([1, 0]);
+    expect(await db.$count(requestCounts)).toBe(1);
     expect((await used.call('GET', '/me')).status).toBe(200);
   });
 });

@@ -1,4 +1,4 @@
-import { and, isNull, lt } from 'drizzle-orm';
+import { and, inArray, isNull, lt } from 'drizzle-orm';
 import { after, DAY_MS } from '../durations';
 import type { Database } from './database';
 import { purchases, requestCounts, sessions, signInCodes, usedNonces } from './schema';
@@ -8,7 +8,13 @@ const KEEP_UNOWNED_MS = 400 * DAY_MS;
 
 /** Removes rows whose time has passed. No rule depends on it: each checks the time itself. */
 export async function sweepExpired(db: Database, now: Date): Promise<void> {
-  await db.delete(requestCounts).where(lt(requestCounts.windowEndsAt, now));
+  // Requests lock many counts at once, so waiting for one of them could deadlock.
+  const idleClients = db
+    .select({ clientDigest: requestCounts.clientDigest })
+    .from(requestCounts)
+    .where(lt(requestCounts.windowEndsAt, now))
+    .for('update', { skipLocked: true });
+  await db.delete(requestCounts).where(inArray(requestCounts.clientDigest, idleClients));
   await db.delete(sessions).where(lt(sessions.expiresAt, now));
   await db.delete(usedNonces).where(lt(usedNonces.expiresAt, now));
   await db

@@ -8,7 +8,7 @@ const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)
 /** Expo puts a hash of the content in the name of every script, style, font and picture. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\w+)?\.\w+$/;
 
-export async function addBrowserRules(app: FastifyInstance, demo: boolean): Promise<void> {
+async function addPageHeaders(app: FastifyInstance): Promise<void> {
   const embedded = ["'self'", 'data:', 'blob:'];
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -24,8 +24,10 @@ export async function addBrowserRules(app: FastifyInstance, demo: boolean): Prom
     // Any opener policy cuts a sign-in popup off from the app when it returns from the provider.
     crossOriginOpenerPolicy: false,
   });
-  if (!demo) return;
-  // Metro serves the web app from another port.
+}
+
+/** For demo mode, where Metro serves the web app from another port. */
+export async function allowLoopbackOrigins(app: FastifyInstance): Promise<void> {
   await app.register(cors, {
     origin: LOOPBACK_ORIGIN,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -34,6 +36,7 @@ export async function addBrowserRules(app: FastifyInstance, demo: boolean): Prom
 
 /** Serves the web build, if there is one. A page load of any unknown path gets the app. */
 export async function addWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+  await addPageHeaders(app);
   if (webDir) {
     await app.register(serveFiles, {
       root: resolve(webDir),

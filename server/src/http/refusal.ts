@@ -35,8 +35,8 @@ export class Refusal extends Error {
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
-/** SQL states for a lost connection, a lack of resources and a shutdown, and socket errors. */
-const OUTAGE_CODE = /^(08|53|57|E[A-Z_]+$)/;
+/** SQL states that a retry can cure (lost connection, deadlock, overload, shutdown); socket errors. */
+const OUTAGE_CODE = /^(08|40|53|57|E[A-Z_]+$)/;
 /** The driver gives these no code. */
 const OUTAGE_MESSAGE = /connection (terminated|error)|timeout/i;
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { hasContactDetails } from '@daily-wisdom/core/contact-details';
 import type { Feed, Message, PostResult } from '@daily-wisdom/core/contracts/plaza';
 import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
@@ -11,41 +11,42 @@ import { countedDay, endOfDay } from '../account/calendar';
 import { needsSupportFirst } from '../answers/screening';
 import { authorHashOf } from './author-hash';
 
-const FEED_LENGTH = 50;
+const PAGE_LENGTH = 50;
 
 /** A literal, so that a plan made once can use the feed's partial index. */
-export const isVisible: SQL = sql`${messages.status} = 'visible'`;
+export const isVisible: SQL = sql`plaza_messages.status = 'visible'`;
 
-/** All that a reply may say of a message. */
-export const SHOWN = {
-  id: messages.id,
-  text: messages.text,
-  createdAt: sql`${messages.createdAt}`.mapWith((at: string) => new Date(at).toISOString()),
-  warmthCount: messages.warmthCount,
-};
+const postedAt = sql<string>`to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/**
+ * A page of messages as one JSON value, which is far quicker to read than fifty rows. `rest` adds
+ * columns to those that every reader may see, and chooses and orders the rows.
+ */
+export function pageOf<Row>(rest: SQL): SQL<Row[]> {
+  return sql`(
+    select coalesce(json_agg(shown), '[]') from (
+      select id, text, ${postedAt} as "createdAt", ${rest} limit ${sql.raw(String(PAGE_LENGTH))}
+    ) shown)`;
+}
 
 const selectFeed = prepared('select_feed', ['readerId'], (db, { readerId }) =>
   db
     .select({
-      ...SHOWN,
-      warmed: sql<boolean>`exists (
-        select from warmth where user_id = ${readerId} and message_id = plaza_messages.id)`,
+      page: pageOf<Message>(sql`
+        warmth_count as "warmthCount",
+        exists (select from warmth where user_id = ${readerId} and message_id = id) as warmed
+        from plaza_messages
+        where ${isVisible} and not exists (
+          select from reports where reporter_id = ${readerId} and message_id = plaza_messages.id)
+        order by position desc`),
     })
-    .from(messages)
-    .where(
-      sql`${isVisible} and not exists (
-        select from reports where reporter_id = ${readerId} and message_id = plaza_messages.id)`,
-    )
-    .orderBy(desc(messages.position))
-    .limit(FEED_LENGTH),
+    .from(sql`(select) as once`),
 );
 
 export async function feedFor(context: Context, reader: UserRow): Promise<Feed> {
   const posted = reader.postDay === countedDay(reader, context.now()) ? reader.postsOnDay : 0;
-  return {
-    messages: await selectFeed(context.db, { readerId: reader.id }),
-    postsLeft: POSTS_PER_DAY - posted,
-  };
+  const [feed] = await selectFeed(context.db, { readerId: reader.id });
+  return { messages: feed?.page ?? [], postsLeft: POSTS_PER_DAY - posted };
 }
 
 /** Spends one of the day's posts and stores the message, or does neither. */
@@ -104,7 +105,12 @@ const addWarmth = prepared('add_warmth', ['userId', 'id'], (db, { userId, id }) 
     .update(messages)
     .set({ warmthCount: sql`${messages.warmthCount} + (select count(*) from added)` })
     .where(and(eq(messages.id, id), isVisible))
-    .returning(SHOWN);
+    .returning({
+      id: messages.id,
+      text: messages.text,
+      createdAt: postedAt,
+      warmthCount: messages.warmthCount,
+    });
 });
 
 /** Sending it again changes nothing. */

@@ -1,16 +1,14 @@
-import { and, asc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { ModerationQueue, ReportReason } from '@daily-wisdom/core/contracts/plaza';
 import { REPORTS_TO_HIDE } from '@daily-wisdom/core/limits';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { plazaMessages as messages, reports } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
-import { isVisible, SHOWN } from './messages';
-
-const QUEUE_LENGTH = 50;
+import { isVisible, pageOf } from './messages';
 
 const addReport = prepared('add_report', ['reporterId', 'id', 'reason'], (db, value) => {
-  // The lock keeps a report from slipping between the two steps of a ruling.
+  // The lock makes a report wait for a ruling in progress, and see its result.
   const filed = db.$with('filed', {}).as(sql`
     insert into reports (message_id, reporter_id, reason)
     select id, ${value.reporterId}, ${value.reason} from plaza_messages
@@ -42,22 +40,20 @@ export async function report(
 const selectQueue = prepared('select_queue', [], (db) =>
   db
     .select({
-      ...SHOWN,
-      status: messages.status,
-      reportCount: messages.reportCount,
-      reasons: sql<ReportReason[]>`array(
-        select distinct reason from reports
-        where message_id = plaza_messages.id and reports.status = 'open' order by reason)`,
+      page: pageOf<ModerationQueue['messages'][number]>(sql`
+        status, report_count as "reportCount",
+        array(select distinct reason from reports
+              where message_id = plaza_messages.id and reports.status = 'open'
+              order by reason) as reasons
+        from plaza_messages where report_count > 0 order by status, position`),
     })
-    .from(messages)
-    .where(sql`${messages.reportCount} > 0`)
-    .orderBy(asc(messages.status), asc(messages.position))
-    .limit(QUEUE_LENGTH),
+    .from(sql`(select) as once`),
 );
 
 /** Messages that reports have hidden come first, and the oldest first within each kind. */
 export async function moderationQueue(db: Database): Promise<ModerationQueue> {
-  return { messages: await selectQueue(db, {}) };
+  const [queue] = await selectQueue(db, {});
+  return { messages: queue?.page ?? [] };
 }
 
 const RULINGS = {
@@ -65,18 +61,27 @@ const RULINGS = {
   dismiss: { message: 'visible', reports: 'dismissed' },
 } as const;
 
-/** Closes the open reports. After a dismissal it takes three new reporters to hide the message. */
-export function rule(db: Database, id: string, ruling: keyof typeof RULINGS): Promise<void> {
-  return db.transaction(async (transaction) => {
-    const [message] = await transaction
-      .update(messages)
-      .set({ status: RULINGS[ruling].message, reportCount: 0 })
-      .where(eq(messages.id, id))
-      .returning({ id: messages.id });
-    if (!message) throw new Refusal('not_found');
-    await transaction
+const applyRuling = prepared('apply_ruling', ['id', 'message', 'reports'], (db, value) => {
+  const ruled = db
+    .$with('ruled')
+    .as(
+      db
+        .update(messages)
+        .set({ status: value.message, reportCount: 0 })
+        .where(eq(messages.id, value.id))
+        .returning({ id: messages.id }),
+    );
+  const closed = db.$with('closed').as(
+    db
       .update(reports)
-      .set({ status: RULINGS[ruling].reports })
-      .where(and(eq(reports.messageId, id), eq(reports.status, 'open')));
-  });
+      .set({ status: value.reports })
+      .where(and(eq(reports.messageId, sql`(select id from ruled)`), eq(reports.status, 'open'))),
+  );
+  return db.with(ruled, closed).select().from(ruled);
+});
+
+/** Closes the open reports. After a dismissal it takes three new reporters to hide the message. */
+export async function rule(db: Database, id: string, ruling: keyof typeof RULINGS): Promise<void> {
+  const [message] = await applyRuling(db, { id, ...RULINGS[ruling] });
+  if (!message) throw new Refusal('not_found');
 }

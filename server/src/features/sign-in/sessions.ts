@@ -6,7 +6,8 @@ import { prepared } from '../../db/prepared';
 import { sessions } from '../../db/schema';
 import { digest } from '../../digest';
 import { after, DAY_MS } from '../../durations';
-import { accountOf, loadMember } from '../account/account';
+import { Refusal } from '../../http/refusal';
+import { accountOf, memberQuery } from '../account/account';
 
 const LIFE_MS = 180 * DAY_MS;
 /** A session in use is renewed this often, and not on every request. */
@@ -15,7 +16,8 @@ const RENEW_EVERY_MS = 7 * DAY_MS;
 const insertSession = prepared(
   'insert_session',
   ['tokenDigest', 'userId', 'expiresAt'],
-  (db, value) => db.insert(sessions).values(value),
+  (db, value) =>
+    memberQuery(db.with(db.$with('opened').as(db.insert(sessions).values(value))), value.userId),
 );
 
 const deleteSession = prepared('delete_session', ['tokenDigest'], (db, { tokenDigest }) =>
@@ -26,8 +28,13 @@ const deleteSession = prepared('delete_session', ['tokenDigest'], (db, { tokenDi
 export async function openSession(context: Context, userId: string): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = after(context.now(), LIFE_MS);
-  await insertSession(context.db, { tokenDigest: digest(token), userId, expiresAt });
-  return { token, ...(await accountOf(context, await loadMember(context.db, userId))) };
+  const [member] = await insertSession(context.db, {
+    tokenDigest: digest(token),
+    userId,
+    expiresAt,
+  });
+  if (!member) throw new Refusal('sign_in_failed');
+  return { token, ...(await accountOf(context, member)) };
 }
 
 export async function renewSession(
