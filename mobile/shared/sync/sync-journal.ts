@@ -5,7 +5,7 @@ import { fileEntries } from '@/database/journal/filing';
 import { filedEntry, readCursor } from '@/database/journal/pages';
 import { enqueue, justAfter, setChange, storedQueue } from '@/database/journal/queue';
 import type { Api } from '../api/api';
-import { Failure, type FailureCode } from '../api/failure';
+import { Failure, failureOf, type FailureCode } from '../api/failure';
 
 export interface JournalApi extends Pick<Api, 'journal' | 'putEntry'> {
   /** With `answerId`, the answer is erased even if its entry never reached the server. */
@@ -32,6 +32,10 @@ onOwnerChange(() => {
   stay = { lastSync: Promise.resolve(true) };
   syncProblem$.set(null);
 });
+
+function asFailure(error: unknown): never {
+  throw failureOf(error);
+}
 
 function send(api: JournalApi, entry: Entry): Promise<Entry> {
   const { id, deleted, answer: _answer, ...input } = entry;
@@ -62,12 +66,12 @@ async function push(api: JournalApi, checkOwner: () => void): Promise<unknown> {
   for (const { entry, refused } of Object.values(storedQueue())) {
     if (!isStillQueued(entry)) continue;
     try {
-      const winner = await send(api, entry);
+      const winner = await send(api, entry).catch(asFailure);
       checkOwner();
       settle(entry, winner);
     } catch (error) {
       checkOwner();
-      const code = error instanceof Failure ? error.code : 'unexpected';
+      const { code } = failureOf(error);
       if (STOPS.includes(code)) throw error;
       if (!REFUSALS.includes(code)) firstError ??= error;
       else if (!refused && isStillQueued(entry)) setChange(entry.id, { entry, refused: true });
@@ -78,7 +82,7 @@ async function push(api: JournalApi, checkOwner: () => void): Promise<unknown> {
 
 async function pull(api: JournalApi, checkOwner: () => void): Promise<void> {
   for (let more = true; more;) {
-    const page = await api.journal(readCursor());
+    const page = await api.journal(readCursor()).catch(asFailure);
     checkOwner();
     fileEntries(page.entries, page.cursor);
     more = page.more;
