@@ -1,47 +1,30 @@
-/** A row of numbers. With `indices` it is sparse, and `values[i]` stands at `indices[i]`. */
-export interface Features {
-  values: ArrayLike<number>;
-  indices?: ArrayLike<number>;
-}
+import { softmax } from '../../src/sage/softmax';
+import { similarity } from '../../src/sage/vectors';
 
-export interface Example extends Features {
+interface Example {
+  values: ArrayLike<number>;
   /** Each class's share of the example, such as `[0, 1]`. A total above 1 makes it count more. */
   target: readonly number[];
 }
 
-export interface LinearModel {
+interface LinearModel {
   /** One row of weights for each class. */
   weights: Float64Array[];
   biases: number[];
 }
 
-export interface FitOptions {
+interface FitOptions {
   featureCount: number;
   /** The L2 penalty on the summed loss: scikit-learn's `1 / C`. */
   penalty: number;
-  epochs?: number;
 }
 
-function dot(row: Float64Array, { values, indices }: Features): number {
-  let sum = 0;
+const EPOCHS = 30;
+
+function addTo(row: Float64Array, values: ArrayLike<number>, factor: number): void {
   for (let at = 0; at < values.length; at += 1) {
-    sum += (row[indices?.[at] ?? at] ?? 0) * (values[at] ?? 0);
+    row[at] = (row[at] ?? 0) + factor * (values[at] ?? 0);
   }
-  return sum;
-}
-
-function addTo(row: Float64Array, { values, indices }: Features, factor: number): void {
-  for (let at = 0; at < values.length; at += 1) {
-    const index = indices?.[at] ?? at;
-    row[index] = (row[index] ?? 0) + factor * (values[at] ?? 0);
-  }
-}
-
-function softmax(scores: readonly number[]): number[] {
-  const top = Math.max(...scores);
-  const powers = scores.map((score) => Math.exp(score - top));
-  const total = powers.reduce((sum, power) => sum + power, 0);
-  return powers.map((power) => power / total);
 }
 
 /** A seeded shuffle, so that the same examples always give the same weights. */
@@ -53,33 +36,30 @@ function shuffled<T>(items: readonly T[], seed: number): T[] {
     .map(({ item }) => item);
 }
 
-/** Each class's probability. */
-export function predict({ weights, biases }: LinearModel, features: Features): number[] {
-  return softmax(weights.map((row, index) => dot(row, features) + (biases[index] ?? 0)));
-}
-
 /**
  * Multinomial logistic regression, by stochastic gradient descent. Rows should be about one unit
  * long and centred: raw sentence embeddings share most of their direction and fit slowly.
  */
 export function fitLogistic(examples: readonly Example[], options: FitOptions): LinearModel {
-  const { featureCount, penalty, epochs = 30 } = options;
+  const { featureCount, penalty } = options;
   const biases = (examples[0]?.target ?? []).map(() => 0);
   const weights = biases.map(() => new Float64Array(featureCount));
 
-  for (let epoch = 0; epoch < epochs; epoch += 1) {
-    const rate = 0.5 * (1 - epoch / epochs) ** 2;
+  for (let epoch = 0; epoch < EPOCHS; epoch += 1) {
+    const rate = 0.5 * (1 - epoch / EPOCHS) ** 2;
     // The penalty shrinks every weight at each step, so it is kept as one factor until the end.
     let shrink = 1;
     for (const example of shuffled(examples, epoch + 1)) {
       const total = example.target.reduce((sum, share) => sum + share, 0);
       const chances = softmax(
-        weights.map((row, index) => shrink * dot(row, example) + (biases[index] ?? 0)),
+        weights.map(
+          (row, index) => shrink * similarity(row, example.values) + (biases[index] ?? 0),
+        ),
       );
       shrink *= 1 - (rate * penalty) / examples.length;
       for (const [index, row] of weights.entries()) {
         const step = rate * ((example.target[index] ?? 0) - total * (chances[index] ?? 0));
-        addTo(row, example, step / shrink);
+        addTo(row, example.values, step / shrink);
         biases[index] = (biases[index] ?? 0) + step / 10;
       }
     }
