@@ -25,10 +25,9 @@ CREATE TABLE "entitlements" (
 	"status" text NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"grace_ends_at" timestamp with time zone,
-	"store" text,
-	"original_transaction_id" text,
 	"event_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "entitlements_purchase" UNIQUE("store","original_transaction_id")
+	"store" text,
+	"original_transaction_id" text
 );
 --> statement-breakpoint
 CREATE TABLE "identities" (
@@ -67,6 +66,19 @@ CREATE TABLE "plaza_messages" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"user_id" uuid,
+	"plan" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"grace_ends_at" timestamp with time zone,
+	"event_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "purchases_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"message_id" uuid NOT NULL,
@@ -94,13 +106,6 @@ CREATE TABLE "sign_in_codes" (
 	"tries_left" integer NOT NULL,
 	"sent" integer NOT NULL,
 	"window_ends_at" timestamp with time zone NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "store_events" (
-	"store" text NOT NULL,
-	"event_id" text NOT NULL,
-	"seen_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "store_events_store_event_id_pk" PRIMARY KEY("store","event_id")
 );
 --> statement-breakpoint
 CREATE TABLE "used_nonces" (
@@ -137,6 +142,7 @@ ALTER TABLE "answers" ADD CONSTRAINT "answers_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_plaza_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."plaza_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -148,6 +154,8 @@ CREATE UNIQUE INDEX "journal_entries_user_id_revision_index" ON "journal_entries
 CREATE INDEX "plaza_feed" ON "plaza_messages" USING btree ("position") WHERE "plaza_messages"."status" = 'visible';--> statement-breakpoint
 CREATE INDEX "plaza_queue" ON "plaza_messages" USING btree ("status","position") WHERE "plaza_messages"."report_count" > 0;--> statement-breakpoint
 CREATE INDEX "plaza_messages_author_hash_index" ON "plaza_messages" USING btree ("author_hash");--> statement-breakpoint
+CREATE INDEX "purchases_original_transaction_id_index" ON "purchases" USING btree ("original_transaction_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_message_id_index" ON "reports" USING btree ("reporter_id","message_id");--> statement-breakpoint
 CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -31,7 +31,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 const allowanceSchema = z.object({ left: z.int(), resetsAt: momentSchema });
 
-export const quotaSchema = z.discriminatedUnion('kind', [
+const quotaSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('free'), left: z.int() }),
   z.object({ kind: z.literal('premium'), day: allowanceSchema, month: allowanceSchema }),
 ]);

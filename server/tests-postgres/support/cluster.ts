@@ -28,7 +28,7 @@ export async function postgresProgram(name: string): Promise<string> {
   return join(DEBIAN_ROOT, String(Math.max(...versions.map(Number))), 'bin', name);
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

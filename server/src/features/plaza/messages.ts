@@ -5,7 +5,7 @@ import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { plazaMessages as messages, users, type UserRow } from '../../db/schema';
+import { plazaMessages as messages, users, warmth, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { countedDay, endOfDay } from '../account/calendar';
 import { needsSupportFirst } from '../answers/screening';
@@ -97,7 +97,7 @@ export async function post(context: Context, author: UserRow, text: string): Pro
 
 const addWarmth = prepared('add_warmth', ['userId', 'id'], (db, { userId, id }) => {
   const added = db.$with('added', {}).as(sql`
-    insert into warmth (user_id, message_id)
+    insert into ${warmth} (user_id, message_id)
     select ${userId}, id from plaza_messages where id = ${id} and ${isVisible}
     on conflict do nothing returning 1`);
   return db
