@@ -57,6 +57,11 @@ describe('the cache', () => {
     expect(askedLater).toEqual([]);
   });
 
+  it('gives up at once on a hub that cannot be reached', async () => {
+    vi.stubEnv('HF_ENDPOINT', await serve((_, response) => response.destroy()));
+    await expect(obtainModel(MODEL, errand)).rejects.toThrow('cannot be reached');
+  });
+
   it('keeps nothing of a file that fails its checksum', async () => {
     await hubWith(randomBytes(4096));
     await expect(obtainModel(MODEL, errand)).rejects.toThrow(

@@ -14,30 +14,36 @@ const SCRIPTS: ByLanguage<RegExp> = {
   vi: LATIN,
 };
 
+const VIETNAMESE_LETTER = /[ăđơưĩũ\u1EA0-\u1EF9]/u;
+
 /** Common words that belong to one of the four Latin-script languages and to none of the others. */
 const MARKERS = Object.entries({
   en: 'the and you your is are of that it this with for what have not in on one yourself can when down',
   es: 'el la los las y es un una con del al lo en su sus tus hoy pero muy más cuando puedes eso hay sin qué ti tres cosa',
   pt: 'você não é um uma com os em na seu sua seus suas hoje mas muito mais quando pode isso sem ao da pela pelo e três coisa',
   vi: 'bạn và là của không một những có được trong này hãy để với cho điều mình khi đang rồi phút',
-}).map(([language, words]) => ({ language, words: new Set(words.split(' ')) }));
+}).map(([language, list]) => {
+  const words = new Set(list.split(' '));
+  const spelt = (word: string): boolean => language === 'vi' && VIETNAMESE_LETTER.test(word);
+  return { language, matches: (word: string) => words.has(word) || spelt(word) };
+});
 
 const MIN_OWN_SHARE = 0.6;
 /** As many marker words as make a clause, more than a name or a title would hold. */
 const FOREIGN_CLAUSE = 4;
+/** So few words may happen to hold no marker at all. */
+const SHORT_SENTENCE = 20;
 
 function readsAs(language: Language, text: string): boolean {
   const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
   const counts = MARKERS.map((marker) => ({
     own: marker.language === language,
-    count: words.filter((word) => marker.words.has(word)).length,
+    count: words.filter(marker.matches).length,
   }));
   const own = counts.find((entry) => entry.own)?.count ?? 0;
   const foreign = Math.max(...counts.map((entry) => (entry.own ? 0 : entry.count)));
-  return (
-    foreign < FOREIGN_CLAUSE &&
-    (foreign < own || (foreign === 0 && words.length < 12) || (foreign === own && own > 0))
-  );
+  if (own === 0) return foreign === 0 && words.length <= SHORT_SENTENCE;
+  return foreign <= own && foreign < FOREIGN_CLAUSE;
 }
 
 /**

@@ -1,11 +1,15 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import envPaths from 'env-paths';
 import { lock } from 'proper-lockfile';
 import type { HubModel } from './catalogue';
 import { writeGguf } from './convert/write-gguf';
-import { download, verify, type Errand } from './download';
+import { confirmServed, download, verify, type Errand } from './download';
+
+const STALE_LOCK_MS = 20_000;
+const LOCK_POLL_MS = 250;
 
 export function modelsFolder(): string {
   return join(envPaths('daily-wisdom', { suffix: '' }).cache, 'models');
@@ -25,6 +29,7 @@ async function fetchInto(folder: string, model: HubModel, errand: Errand): Promi
   let last = '';
   for (const [name, sha256] of Object.entries(files)) {
     const uri = `${hub}/${repository}/resolve/${revision}/${name}`;
+    await confirmServed(uri, errand);
     last = await download({ uri, label: repository, folder, name }, errand);
     await verify(last, sha256, errand);
   }
@@ -41,6 +46,19 @@ async function fetchInto(folder: string, model: HubModel, errand: Errand): Promi
   return converted;
 }
 
+/** Waits while another process holds the lock. One that was killed loses it after a while. */
+async function takeTurn(path: string, { say, signal }: Errand): Promise<() => Promise<void>> {
+  const onCompromised = (): void => say('Another process took over preparing a model.');
+  for (;;) {
+    try {
+      return await lock(path, { realpath: false, stale: STALE_LOCK_MS, onCompromised });
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
+      await sleep(LOCK_POLL_MS, undefined, { signal });
+    }
+  }
+}
+
 /**
  * The path of a model's GGUF file, downloaded and converted on first use. The file takes its name
  * only once it is whole, and a second process waits for the first.
@@ -50,12 +68,7 @@ export async function obtainModel(model: HubModel, errand: Errand): Promise<stri
   if (isCached(model)) return path;
 
   await mkdir(modelsFolder(), { recursive: true });
-  const release = await lock(path, {
-    realpath: false,
-    stale: 20_000,
-    retries: { forever: true, minTimeout: 250, maxTimeout: 1000, unref: false },
-    onCompromised: () => errand.say(`Another process took over preparing ${model.repository}.`),
-  });
+  const release = await takeTurn(path, errand);
   try {
     if (!isCached(model)) {
       const folder = `${path}.parts`;

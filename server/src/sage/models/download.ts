@@ -10,6 +10,7 @@ export interface Errand {
   signal: AbortSignal;
 }
 
+const HUB_PATIENCE_MS = 15_000;
 const BAR_STEPS = 10;
 const SMALL_FILE_BYTES = 50e6;
 
@@ -28,6 +29,17 @@ function progressLines(
       `Downloading ${label} ${bar} ${(step * 100) / BAR_STEPS}% of ${Math.round(totalSize / 1e6)} MB`,
     );
   };
+}
+
+/** The downloader retries an unreachable hub for twelve minutes, deaf to aborts, so ask first. */
+export async function confirmServed(url: string, { signal }: Errand): Promise<void> {
+  const patience = AbortSignal.any([signal, AbortSignal.timeout(HUB_PATIENCE_MS)]);
+  const response = await fetch(url, { method: 'HEAD', signal: patience }).catch(
+    (cause: unknown) => {
+      throw new Error('the model hub cannot be reached', { cause });
+    },
+  );
+  if (!response.ok) throw new Error(`the model hub replied ${response.status}`);
 }
 
 /** Downloads a file, or the rest of one that was cut short, and returns its path. */
