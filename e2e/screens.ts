@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { LANGUAGE_DETAILS, LANGUAGES } from '@daily-wisdom/core/languages';
 import { chromium } from '@playwright/test';
 import { launchOptions, PHONE } from './support/browser';
+import { writeCards } from './support/cards';
 import { phoneOf } from './support/phone';
 import { startDemoServer } from './support/server';
 import { tour } from './support/tour';
@@ -39,6 +40,7 @@ try {
     await page.close();
     console.log(LANGUAGE_DETAILS[language].name);
   }
+  await writeCards(browser, server, folder, languages);
 } finally {
   await browser.close();
   await server.stop();

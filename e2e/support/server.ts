@@ -40,6 +40,7 @@ export async function startDemoServer(settings: Record<string, string> = {}) {
   const port = settings.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const env = {
+    WEB_DIR: 'dist/web',
     ...process.env,
     PORT: port,
     DATA_DIR: dataDir,
@@ -56,7 +57,7 @@ export async function startDemoServer(settings: Record<string, string> = {}) {
     return { child, ended: once(child, 'exit') };
   };
   const serve = async () => {
-    const running = cli(['--web', process.env.WEB_DIR ?? 'dist/web']);
+    const running = cli(['--web', env.WEB_DIR]);
     const healthy = async () => {
       if (running.child.exitCode !== null) throw new Error(`The server ended:\n${output}`);
       return (await fetch(`${url}/health`).catch(() => null))?.ok;

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/lib/classes';
 import { IconButton } from '../ui/icon-button';
@@ -49,6 +49,8 @@ export function Body(props: { className?: string; children: ReactNode }): ReactE
     <ScrollView
       contentContainerClassName={classes('grow gap-5 p-5', props.className)}
       keyboardShouldPersistTaps="handled"
+      // A browser's keyboard can scroll only what it can focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       alwaysBounceVertical={false}
     >
       {props.children}
