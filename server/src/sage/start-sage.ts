@@ -5,11 +5,12 @@ import { isCached } from './models/cache';
 import { EMBEDDING_MODEL } from './models/catalogue';
 import type { Errand } from './models/download';
 import { reasonOf } from './reason';
+import { preparePassages } from './relevance/passage-vectors';
 import type { Sage, SageOptions, SageStatus } from './sage';
 import { prepareWriter } from './writers/prepare-writer';
 
 const WITHOUT_EMBEDDER =
-  'Answers stay with today’s word, and a crisis is recognised by its phrases alone.';
+  'Passages are chosen by cue words, and a crisis is recognised by its phrases alone.';
 
 function writerKind({ writer, embedding, demo }: SageOptions): SageStatus['writer'] {
   if (embedding && (embedding !== 'none' || !demo)) {
@@ -53,6 +54,10 @@ export async function startSage(options: SageOptions): Promise<Sage> {
   let arrived = downloading ? null : loading;
   const embedder = (): typeof arrived => arrived;
   const embedderSettled = loading.then(() => void (arrived = loading));
+  // No request waits for these: until they are here, a passage is chosen by its theme alone.
+  const vectors = loading
+    .then((loaded) => loaded && preparePassages(loaded, signal))
+    .catch((error: unknown) => say(`Passage vectors are not ready: ${reasonOf(error)}.`));
   const answersMeanwhile = options.demo && kind !== 'local' && downloading;
   if (answersMeanwhile) say(`The embedding model is on its way. Until then: ${WITHOUT_EMBEDDER}`);
 
@@ -74,6 +79,7 @@ export async function startSage(options: SageOptions): Promise<Sage> {
       stopping.abort();
       await prepared;
       await sage?.close();
+      await vectors;
       await (await loading)?.close();
     },
   };
