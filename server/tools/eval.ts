@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@daily-wisdom/core/languages';
 import { z } from 'zod';
 import { loadEmbedder } from '../src/sage/embedder';
+import { preparePassages } from '../src/sage/relevance/passage-vectors';
 import { measureAnswers } from './eval/answers';
 import { measureRelevance } from './eval/relevance';
 import { measureSafety } from './eval/safety';
@@ -48,5 +49,6 @@ if (!run.success) {
 }
 
 const embedder = await loadEmbedder(console.log);
+await preparePassages(embedder);
 for (const part of run.data.only) await PARTS[part](run.data, embedder);
 await embedder.close();
