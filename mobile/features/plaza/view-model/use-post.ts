@@ -12,7 +12,7 @@ import { refreshFeed } from './use-feed';
 
 interface Post {
   text: string;
-  canPost: boolean;
+  canPost: (online && !posting.isPending && !lengthProblem(text, PLAZA_LENGTH)) || signalsCrisis(text),
   problem: string | null;
   setText(text: string): void;
   post(): void;
@@ -22,10 +22,9 @@ export function usePost(): Post {
   const { api } = useServices();
   const online = useOnline();
   const text = useValue(personal$.plazaDraft);
-  const crisis = signalsCrisis(text);
   const posting = useMutation({
     mutationFn: async () => {
-      if (crisis || (await api.post(text)).kind === 'support')
+      if (signalsCrisis(text) || (await api.post(text)).kind === 'support')
         return goTo('Support', { heard: true });
       if (personal$.plazaDraft.peek() === text) personal$.plazaDraft.set('');
       await refreshFeed();
