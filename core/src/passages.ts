@@ -15,7 +15,7 @@ export const THEMES = [
   'change',
   'purpose',
 ] as const;
-export type Theme = (typeof THEMES)[number];
+type Theme = (typeof THEMES)[number];
 
 export interface Passage {
   id: string;

@@ -47,7 +47,8 @@ export interface Api {
   answer(id: string): Promise<Answer>;
   journal(since: string | null): Promise<JournalPage>;
   putEntry(id: string, entry: EntryInput): Promise<Entry>;
-  deleteEntry(id: string, updatedAt: string): Promise<Entry>;
+  /** With `answerId`, the answer is erased even if its entry never reached the server. */
+  deleteEntry(id: string, updatedAt: string, answerId?: string): Promise<Entry>;
   feed(): Promise<Feed>;
   post(text: string): Promise<PostResult>;
   sendWarmth(id: string): Promise<Message>;
@@ -78,8 +79,8 @@ export function serverApi(send: Transport): Api {
     journal: (since) => get('/journal', { since }).then(journalPageSchema.parse),
     putEntry: (id, data) =>
       send({ method: 'PUT', url: `/journal/${id}`, data }).then(entrySchema.parse),
-    deleteEntry: (id, updatedAt) =>
-      send({ method: 'DELETE', url: `/journal/${id}`, params: { updatedAt } }).then(
+    deleteEntry: (id, updatedAt, answerId) =>
+      send({ method: 'DELETE', url: `/journal/${id}`, params: { updatedAt, answerId } }).then(
         entrySchema.parse,
       ),
     feed: () => get('/plaza').then(feedSchema.parse),

@@ -7,10 +7,7 @@ import { enqueue, justAfter, setChange, storedQueue } from '@/database/journal/q
 import type { Api } from '../api/api';
 import { Failure, failureOf, type FailureCode } from '../api/failure';
 
-export interface JournalApi extends Pick<Api, 'journal' | 'putEntry'> {
-  /** With `answerId`, the answer is erased even if its entry never reached the server. */
-  deleteEntry(id: string, updatedAt: string, answerId?: string): Promise<Entry>;
-}
+export type JournalApi = Pick<Api, 'journal' | 'putEntry' | 'deleteEntry'>;
 
 /** The server read the entry and said no. */
 const REFUSALS: FailureCode[] = [

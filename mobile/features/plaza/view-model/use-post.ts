@@ -12,7 +12,7 @@ import { refreshFeed } from './use-feed';
 
 interface Post {
   text: string;
-  canPost: (online && !posting.isPending && !lengthProblem(text, PLAZA_LENGTH)) || signalsCrisis(text),
+  canPost: boolean;
   problem: string | null;
   setText(text: string): void;
   post(): void;
@@ -33,7 +33,8 @@ export function usePost(): Post {
   return {
     text,
     // Words that ask for help are never held back by the length rule or by being offline.
-    canPost: crisis || (online && !posting.isPending && !lengthProblem(text, PLAZA_LENGTH)),
+    canPost:
+      (online && !posting.isPending && !lengthProblem(text, PLAZA_LENGTH)) || signalsCrisis(text),
     problem: posting.error && failureText(posting.error),
     setText: (next) => {
       personal$.plazaDraft.set(next);
