@@ -7,16 +7,17 @@ export default {
         'server/drizzle.config.ts',
         'server/tools/write-*.ts',
         'server/tests-postgres/**/*.{test,config}.ts',
-        'server/tests-postgres/support/global-setup.ts',
       ],
-      // Read as files, by name, when the fonts are cut.
-      ignoreDependencies: [/^@expo-google-fonts\//],
+      // Read as files, by name: the fonts when they are cut, and the app's capture by its benchmark.
+      ignoreDependencies: [/^@expo-google-fonts\//, /^react-native-view-shot/],
     },
     core: { includeEntryExports: true },
     mobile: {
-      entry: ['**/*.web.{ts,tsx}', 'tests/set-up/*.js', 'global.css'],
+      // Loading Metro's config would start NativeWind.
+      metro: false,
+      entry: ['metro.config.js', '**/*.web.{ts,tsx}', 'tests/set-up/*.js', 'global.css'],
       // These come with Expo and Jest, at the versions that they need.
-      ignoreDependencies: ['babel-preset-expo', 'babel-jest'],
+      ignoreDependencies: ['babel-preset-expo', 'babel-jest', 'expo-asset'],
     },
   },
 };

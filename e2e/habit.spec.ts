@@ -1,4 +1,5 @@
-import { stringsOf } from './support/phone';
+import { dailyPassage } from '@daily-wisdom/core/daily-word';
+import { phoneOf, readJson, stringsOf } from './support/phone';
 import { expect, test } from './support/test';
 
 test('acceptance 1: guest access lapses after seven days', async ({ phone }) => {
@@ -104,6 +105,25 @@ test('a launch fetches one guide, one language and one font before the word show
   expect(named(/\/(buddha|laozi|confucius|marcus-aurelius|krishna|jesus)-/)).toEqual(['krishna']);
   expect(named(/\/(ko|en|ja|zh|es|pt|hi|th|vi)-/)).toEqual(['en']);
   expect(named(/\/(\w+)\.\w+\.ttf/)).toEqual(['latin']);
+});
+
+test('the longest passages fill Today with nothing to scroll on to', async ({ page, server }) => {
+  const passages = readJson('core/content/passages/marcus-aurelius.json');
+  const dates = passages.map((_, day) => new Date(Date.UTC(2027, 0, 1 + day, 17)));
+  for (const language of ['en', 'ja', 'hi', 'th'] as const) {
+    const textOn = (date) =>
+      dailyPassage(passages, date.toISOString().slice(0, 10)).textByLocale[language];
+    const longest = dates.toSorted((a, b) => textOn(b).length - textOn(a).length)[0];
+    await page.clock.setFixedTime(longest);
+    const phone = phoneOf(page, server, language);
+    await phone.begin('marcus-aurelius');
+    await expect(phone.passage).toHaveText(textOn(longest));
+    const overflow = await page
+      .locator('[role=main] > :last-child')
+      .evaluate((body) => body.scrollHeight - body.clientHeight);
+    expect.soft(overflow, language).toBe(0);
+    await page.evaluate(() => localStorage.clear());
+  }
 });
 
 test('the breathing circle swells as the breath comes in', async ({ phone }) => {

@@ -4,8 +4,8 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 
 module.exports = withNativeWind(config, {
-  input: './global.css',
-  configPath: './tailwind.config.ts',
+  input: `${__dirname}/global.css`,
+  configPath: `${__dirname}/tailwind.config.ts`,
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

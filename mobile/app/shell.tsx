@@ -7,8 +7,11 @@ import { ServicesContext } from '@/context/services';
 import { queryClient } from '@/shared/api/query-client';
 import { Chores } from './chores';
 import { Navigation } from './navigation';
+import { fetchOfflineCopies } from './offline-copies';
 import { services } from './services';
 import { Toasts } from './toasts';
+
+fetchOfflineCopies();
 
 /** Everything but the first sight of Today. */
 export function Shell(): ReactElement {

@@ -16,18 +16,19 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 // Under reduced motion the circle is still, and everything else must guide as well as ever.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
+jest.mock('react-native-reanimated/src/hook/useReducedMotion', () => ({
   useReducedMotion: () => true,
 }));
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const pass = (ms) => act(async () => void jest.advanceTimersByTime(ms));
 
 async function begin() {
   await launch({ signedIn: true });
   await tap('Breathe');
-  jest.useFakeTimers();
+  // React's own scheduling stays real; only the session's clock and ticks are ours to move.
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'requestAnimationFrame'],
+  });
   jest.clearAllMocks();
   await tap('Begin');
 }

@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-const LOCALES: ByLanguage<() => Promise<{ default: object }>> = {
+export const LOCALES: ByLanguage<() => Promise<{ default: object }>> = {
   ko: () => import('@/locales/ko.json'),
   en: () => import('@/locales/en.json'),
   ja: () => import('@/locales/ja.json'),

@@ -1,0 +1,3 @@
+export function fetchOfflineCopies(): void {
+  // A phone has every guide and language in its bundle already.
+}
