@@ -33,7 +33,12 @@ export function Screen({ title, onBack, actions, children }: ScreenProps): React
         )}
       >
         {onBack && <IconButton glyph={ChevronLeft} label={t('common.back')} onPress={onBack} />}
-        <Text look="title" className="flex-1">
+        {/* The header never scrolls away, so its title grows less than the body does. */}
+        <Text
+          look="title"
+          maxFontSizeMultiplier={1.35}
+          className="flex-1 web:text-[min(1.125rem,24px)] web:leading-normal"
+        >
           {title}
         </Text>
         {actions}

@@ -77,7 +77,9 @@ export function useToday(focused: boolean): Today {
   useVisit(dateKey, focused && passage !== undefined, guest);
 
   return {
-    date: formatDate(noonOf(dateKey), 'today', language),
+    date: formatDate(noonOf(dateKey), 'today', language).replace(/^./, (first) =>
+      first.toUpperCase(),
+    ),
     guideId,
     week: weekOf(dateKey, getCalendars()[0].firstWeekday ?? 2).map((day) => ({
       name: formatDate(noonOf(day), 'weekday', language),
