@@ -26,8 +26,8 @@ function world(skews) {
   let now = START;
   const server = modelServer({ now: () => (now += 1), pageSize: 3 });
   const saved = [];
-  const accepted = new Set();
-  /** The server dates a write from the future when it arrives, and so a repeat of it anew. */
+  const clamped = new Set();
+  /** The server dates a write from the future by its arrival, so a repeat of it counts as later. */
   const redated = new Set();
 
   const phones = skews.map((skew) => {
@@ -38,8 +38,8 @@ function world(skews) {
         const { life, device } = phone;
         if (phone.link === 'down' || device.writesLeft <= 0) throw new device.Failure('offline');
         const updatedAt = rest[0]?.updatedAt ?? rest[0];
-        if (Date.parse(updatedAt) > now && accepted.has(id + updatedAt)) redated.add(id);
-        accepted.add(id + updatedAt);
+        if (clamped.has(id + updatedAt)) redated.add(id);
+        if (Date.parse(updatedAt) > now) clamped.add(id + updatedAt);
         const reply = await call(id, ...rest);
         if (phone.held) await new Promise((resolve) => phone.held.push(resolve));
         if (life !== phone.life) await new Promise(() => {});

@@ -72,7 +72,7 @@ export function MoodChart({ days }: { days: MoodDay[] }): ReactElement {
           </View>
         </View>
       )}
-      <Text look="note">
+      <Text look="fine">
         {average
           ? t('journal.chartSummary', { days: moods.length, average })
           : t('journal.chartBlank')}

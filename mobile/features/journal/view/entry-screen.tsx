@@ -58,7 +58,7 @@ function OwnEntry({ id }: { id: string }): ReactElement {
           </View>
         )}
         {entry.text !== '' && (
-          <View className="gap-1 rounded-composer bg-accent px-4 py-3">
+          <View className="gap-1 rounded-composer bg-primary/20 px-4 py-3">
             {passage && <Text look="label">{t('journal.noteLabel')}</Text>}
             <Text look="reading" selectable>
               {entry.text}
