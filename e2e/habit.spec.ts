@@ -126,6 +126,20 @@ test('the longest passages fill Today with nothing to scroll on to', async ({ pa
   }
 });
 
+test('signing out in one browser tab signs out the other', async ({ phone, server }) => {
+  await phone.begin();
+  await phone.signIn();
+  const other = phoneOf(await phone.page.context().newPage(), server);
+  await other.page.goto(server.url);
+  await other.tab('Profile');
+  await other.tap(other.t.profile.signOut);
+  await other.page
+    .getByRole('dialog')
+    .getByRole('button', { name: other.t.profile.signOut })
+    .click();
+  await expect(phone.text(/guest days? left/)).toBeVisible();
+});
+
 test('the breathing circle swells as the breath comes in', async ({ phone }) => {
   await phone.begin();
   await phone.tap(phone.t.today.breathe);

@@ -7,6 +7,11 @@ export function openStorage(id: string): MMKV {
 
 const secrets = openStorage('secrets');
 
+// Another tab has signed in or out. Going on here would send one person's notes as another's.
+addEventListener('storage', ({ key }) => {
+  if (key?.startsWith(secrets.id)) location.reload();
+});
+
 export function readSecret(name: string): string | null {
   return secrets.getString(name) || null;
 }

@@ -9,6 +9,8 @@ import { device$ } from '@/database/device/state';
 import { showLanguage } from '@/shared/i18n/i18n';
 import { platformReminders } from '@/shared/reminders/platform-reminders';
 
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage() {} }));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   __esModule: true,
   default: { scheduleNotificationAsync: jest.fn(), cancelScheduledNotificationAsync: jest.fn() },
