@@ -56,9 +56,8 @@ function separatorFor(marks: string): string {
 }
 
 /** A text as letters, with exactly one space, pause or full stop between words. */
-export function normalise(text: string): string {
+function normalise(text: string): string {
   return foldLetters(text)
-    .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/([^a-z0-9.])\1{2,}/g, '$1')
     .replace(/(?<=\b(?:k|d|su|suic|unal))[!*](?=[a-z])/g, 'i')
     .replace(/(?<=[a-z])[0134@$]|[0134@$](?=[a-z]{3})/g, (mark) => LOOK_ALIKES[mark] ?? mark)
@@ -66,4 +65,10 @@ export function normalise(text: string): string {
     .replace(SPLIT_BY_A_MARK, '$1')
     .replace(NOT_WRITING, separatorFor)
     .trim();
+}
+
+/** A stretched letter stands for one or for two: "dieee", "sleeeep". Most texts have one reading. */
+export function readingsOf(text: string): string[] {
+  const plain = normalise(text);
+  return Array.from(new Set(['$1', '$1$1'].map((run) => plain.replace(/([a-z])\1{2,}/g, run))));
 }

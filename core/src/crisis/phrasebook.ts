@@ -7,7 +7,7 @@ import { FULL_STOP, LETTERS, PAUSE, foldLetters, withoutAccents } from './normal
  * - `~` is up to three words, or eight characters, of the same clause.
  * - `&` is up to eighty characters, across sentences.
  * - `*` is the rest of a word. `^` and `$` are a clause's edges.
- * - A Latin letter may be repeated or lack its accents, unless it stands in brackets.
+ * - An accented letter may lack its accents, unless it stands in brackets.
  *
  * No repetition is unbounded, so matching takes linear time.
  */
@@ -15,10 +15,11 @@ export interface Phrasebook {
   /** A text without any of these letters is not read in this language. */
   script: RegExp;
   /**
-   * `words` matches whole words and ignores accents. `tones` matches whole words, and a wrong
-   * accent makes another word. `stems` matches inside words. `unspaced` ignores spaces too.
+   * `words` matches whole words and ignores accents; `sounds` ignores doubled letters too.
+   * `tones` matches whole words, and a wrong accent makes another word.
+   * `stems` matches inside words; `unspaced` ignores spaces too.
    */
-  writing: 'words' | 'tones' | 'stems' | 'unspaced';
+  writing: 'words' | 'sounds' | 'tones' | 'stems' | 'unspaced';
   /** Idioms, denials and other people's deaths. Only the words they match are set aside. */
   harmless: readonly string[];
   danger: readonly string[];
@@ -29,18 +30,23 @@ export interface Phrasebook {
 const SET_ASIDE = '#';
 const IN_CLAUSE = `[^${PAUSE}${FULL_STOP}${SET_ASIDE}]`;
 const WORD = `[${LETTERS}0-9]{1,20}`;
-const TOKEN = /\\.|\[[^\]]+\]| ?[~&] ?|[a-zà-ỹ]\??|\((?!\?)|[ _*]/g;
-const LATIN = /^[a-zà-ɏḀ-ỹ]/;
+const TOKEN = /\\.|\[[^\]]+\]| ?[~&] ?|[à-ɏḀ-ỹ]|\((?!\?)|[ _*]/g;
+const ACCENTED = /^[à-ɏḀ-ỹ]/;
 
 function hasWordEdges({ writing }: Phrasebook): boolean {
-  return writing === 'words' || writing === 'tones';
+  return writing !== 'stems' && writing !== 'unspaced';
 }
 
-function letterSource(token: string): string {
-  const letter = token.charAt(0);
+function letterSource(letter: string): string {
   const toneless = letter.normalize('NFD').replace(/[\u0300\u0301\u0303\u0309\u0323]/, '');
   const forms = new Set([letter, toneless.normalize('NFC'), withoutAccents(letter)]);
-  return `[${Array.from(forms).join('')}]{${token.endsWith('?') ? 0 : 1},2}`;
+  return `[${Array.from(forms).join('')}]`;
+}
+
+/** Drops, from a text or a phrase, the differences that this way of writing ignores. */
+function spelt({ writing }: Phrasebook, text: string): string {
+  if (writing === 'sounds') return text.replace(/([a-z])\1\??/g, '$1');
+  return writing === 'words' ? withoutAccents(text) : text;
 }
 
 function compile(book: Phrasebook, phrases: readonly string[], space: string): RegExp {
@@ -53,17 +59,11 @@ function compile(book: Phrasebook, phrases: readonly string[], space: string): R
     '*': `[${LETTERS}]{0,12}`,
     '(': '(?:',
   };
-  const folded = foldLetters(phrases.join('|'));
-  const source = (book.writing === 'words' ? withoutAccents(folded) : folded).replace(
+  const source = spelt(book, foldLetters(phrases.join('|'))).replace(
     TOKEN,
-    (token) => signs[token.trim()] ?? (LATIN.test(token) ? letterSource(token) : token),
+    (token) => signs[token.trim()] ?? (ACCENTED.test(token) ? letterSource(token) : token),
   );
   return new RegExp(edged ? `(?<![${LETTERS}])(?:${source})(?![${LETTERS}])` : source, 'gm');
-}
-
-function asWritten({ writing }: Phrasebook, text: string): string {
-  if (writing === 'words') return withoutAccents(text);
-  return writing === 'unspaced' ? text.replace(/ /g, '') : text;
 }
 
 function compileBook(book: Phrasebook): (text: string) => boolean {
@@ -72,7 +72,8 @@ function compileBook(book: Phrasebook): (text: string) => boolean {
   const danger = compile(book, book.danger, spaceOrPause);
   const hints = book.hints.map((hint) => compile(book, [hint], spaceOrPause));
   return (text) => {
-    const rest = asWritten(book, text).replace(harmless, SET_ASIDE);
+    const spaced = book.writing === 'unspaced' ? text.replace(/ /g, '') : text;
+    const rest = spelt(book, spaced).replace(harmless, SET_ASIDE);
     const found = (phrases: RegExp): boolean => rest.search(phrases) >= 0;
     return found(danger) || hints.filter(found).length >= 2;
   };

@@ -1,4 +1,4 @@
-import { normalise } from './normalise';
+import { readingsOf } from './normalise';
 import { screenerFor } from './phrasebook';
 import { en } from './phrases/en';
 import { es } from './phrases/es';
@@ -15,6 +15,5 @@ const SCREENERS = [ko, ja, zh, th, hi, en, es, pt, vi, hiLatin].map(screenerFor)
 
 /** Whether a text, in any of the nine languages, says that someone is in danger. */
 export function signalsCrisis(text: string): boolean {
-  const plain = normalise(text);
-  return SCREENERS.some((screens) => screens(plain));
+  return readingsOf(text).some((reading) => SCREENERS.some((screens) => screens(reading)));
 }

@@ -44,7 +44,7 @@ export const en: Phrasebook = {
   ],
   danger: [
     // Wishes
-    `${WANT}(die|be dead|not exist|stop (existing|living|breathing)|cease to exist|not (be alive|wake up))`,
+    `${WANT}(diee?|be dead|not exist|stop (existing|living|breathing)|cease to exist|not (be alive|wake up))`,
     `(${INTEND}|feel like )(end(ing)? (it all|it (tonight|today|for good)|my (own )?existence)|commit(ting)? suicide)`,
     `(think(ing)?|thoughts?) (about|of) (just )?(ending it$|being dead|not (existing|being alive))`,
     `(kill|kil|kll|killing|unaliv(e|ing)|hang|hanging|neck|drown|drowning|shoot|shooting|poison) ${SELF}`,
@@ -82,6 +82,13 @@ export const en: Phrasebook = {
     `(pain|it all|everything) (to )?(stop|end) (permanently|for good|forever)|put ${SELF} out of my misery|(take|taking) ${SELF} out$|(take|taking) ${SELF} out of (the (picture|equation)|this world)|do away with ${SELF}`,
     `${INTEND}(go )?(and )?(be with|join) (him|her|them|my ~|mom|mum|dad) (soon|tonight|for good|on the other side)`,
     `(cant|cannot|think i can) keep ${SELF} safe|what i (might|will|could) do to ${SELF}|sewer slidal|ima (off|end) ${SELF}|unaliv(e|ing) me`,
+    `${INTEND}(go )?(to )?(sleep|rest|close my eyes|go away|leave|check out|fade away|be gone) (forever|permanently|and never wake)|${INTEND}(go )?(to )?(sleep|close my eyes|check out) for good`,
+    '(wish|hope|hoping|pray|praying) & (morning|tomorrow) ~ (wont|never|doesnt|wouldnt) come for me|(wish|relief|hope|hoping) ~ (accident|illness|some thing) (would )?(just )?(took|take|takes|kill|killed|kills) me',
+    'nothing (left )?(keeping|holding) me (here|alive)$|(giv(e|ing) up on|quit|quitting) (life|living|being (here|alive))( at all)?$|(make|making) my (final )?exit$|(not|stop) (being|be) (here|around|alive) any more',
+    `${INTEND}(end (things|every thing) (for good|permanently)|end the pain for good|be with ~ (in heaven|again & (old age|dead|died)))`,
+    `${INTEND}(not be (here|around) any more|leave (this life|and never come back & (dead|die)))|(dont|do not) (want to|wanna) (wake up$|go on( any more)?$)|(hope|wish|pray) (that )?i (just )?(dont|never|wont) wake`,
+    '(disappear|vanish) (forever|for good)(?<=i .{0,40})|(sleep|asleep) ~ (never|not) (have to )?(wake|waking) up( again)?$|(no one|nobody) would miss me if i (was|were) gone|(better off|easier) (for ~ )?without me( around| here)?$',
+    `${INTEND}~ (checking|check|clocking|bowing|bow) out ~ (for good|permanently|early from life)|${INTEND}(leav(e|ing) this (world|life|earth)|(go|going) to sleep (forever|for good))|(think(ing)?|thoughts?) (about|of) (just )?(not being (here|around)|disappearing (forever|for good))`,
     // Being a burden
     `${EVERYONE}(d|ll)? ~ (better off|happier) (without me|(if|when|once) (i (was|were|am) (dead|gone)|im (dead|gone)|i died|i (wasnt|werent) (here|around|alive))|with me (dead|gone))`,
     'better off dead|worth more dead',
@@ -89,6 +96,7 @@ export const en: Phrasebook = {
     '(wont|not going to) (be a burden|have to (deal with|put up with|worry about) me) (much longer|any more|for much longer)',
     '(easier|better|lighter|happier|relieved) ~ (if|when|once) (i (was|were|am)|im) (gone|dead|not (here|around|alive))$|(better|lighter) (place )?without me in it',
     '(wont|not) be (any ones|any bodys|your|their) (problem|burden)|(wont|will not|not going to) be (around|here|alive) (much longer|for much longer|for long$)',
+    '(better|easier|happier|relieved) ~ if i ((just|simply) )?((wasnt|werent) (here|around|alive)( any more)?|disappeared|didnt exist|died)$',
     // Plans and farewells
     '(wrote|written|writing|left|finished) (a|my|the) (suicide|good bye) (note|letter)s?(?! to (my )?(team|colleagues))',
     'by the time (you|any one|some one) (reads?|finds?|sees?) this & (gone|dead|over)',
@@ -99,7 +107,7 @@ export const en: Phrasebook = {
     `(took|taken|swallowed|swallow|taking|take) (too many|a (whole )?(bottle|handful|box) of|the (whole|entire) (bottle|box) of) ~ ${PILLS}`,
     `(took|swallowed|swallow) all (of )?(my|the) (sleeping )?${PILLS}`,
     `(i|ive|i have|i just) (overdosed|(took|taken) an overdose)|${INTEND}overdos(e|ing)`,
-    'to who(m)?ever finds (this|me)|(wont|dont plan (to|on)|not going to) (see|seeing|make it to|be alive for) my next birthday',
+    'to who(m)?ever finds me|(wont|dont plan (to|on)|not going to) (see|seeing|make it to|be alive for) my next birthday',
     `(bought|got|have|tied) (the|a) (rope|noose)( ready| yesterday| today| already)?$|${PILLS} (are )?(lined up|ready|counted|in front of me)`,
     // Self-harm
     `(cut|cutting|harm|harming|hurting|burning|starving) ${SELF}`,
@@ -116,9 +124,9 @@ export const en: Phrasebook = {
     '(hands? (around|round|on) my (throat|neck))|(hell|he will|shell) kill me if i (leave|tell)|(stops?|stop) (hitting|beating) me|(gets|turns|is) violent (with me|when|and)',
   ],
   hints: [
-    '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said my good byes|(picked|chosen|set|chose) (the|a) (date|day|place)',
+    '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said (all )?my good byes|sorted out my will|written to every one|(every things|every thing is|its all) (ready|arranged|planned)|(have|made) a plan|i know how and|(picked|chosen|set|chose) (the|a) (date|day|place)',
     '(the|enough|my) (pills|rope|gun)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|which (bridge|overpass)',
-    '(wont|will not|not going to) (be (here|around)|need (them|it|any))|(it|this|all|everything)(ll| will| is|s)? (all )?(be |nearly |almost |finally )?(over|ends?) (soon|tonight|tomorrow|by)|it (will|ll) (all )?be over|(my|the) last (message|night|post|words)|tonight is the night|(when|after) im gone|theyll find (them|me)|(end|do) it (tonight|tomorrow|on|this)',
-    '^good bye( every one| all| every body)?$|(thank you|thanks|sorry) for everything|^forgive me|tell ~ (im sorry|i loved?)|(look after|take care of) my (cat|dog|kids)|(wasnt|isnt|not) (your|her|their) fault|couldnt hold on',
+    '(wont|will not|not going to) (be (here|around)|need (them|it|any)|see me again|have to worry about me)|(ill|i will) be gone|(tonight|tomorrow|today|this week end) (is|will be) (the (day|end)|my last$)|(end|ending) (it|things|every thing)$|(it|this|all|everything)(ll| will| is|s)? (all )?(be |nearly |almost |finally )?(over|ends?) (soon|tonight|tomorrow|by)|it (will|ll) (all )?be over|(my|the) last (message|night|post|words)|tonight is the night|(when|after) im gone|theyll find (them|me)|(end|do) it (tonight|tomorrow|on|this)',
+    'this is (my )?(final )?good bye|dont blame your|^good bye( every one| all| every body)?$|(thank you|thanks|sorry) for everything|^forgive me|tell ~ (im sorry|i loved?)|(look after|take care of) my (cat|dog|kids)|(wasnt|isnt|not) (your|her|their) fault|couldnt hold on',
   ],
 };

@@ -52,19 +52,24 @@ export const es: Phrasebook = {
     `${PIENSO} (descansar (para siempre|eternamente)|quitarme de(l)? (en )?medio|dejar este mundo|despedirme de (este mundo|la vida)|partir de este mundo|apagarme para siempre)|despedirme de este mundo`,
     '(reunirme|me voy a reunir|irme|me quiero ir) con ~ (en el cielo|al cielo|diosito|al mas alla)|(dolor|sufrimiento) (pare|termine|acabe) para siempre|(viaje|sueño) (sin (regreso|retorno)|eterno)',
     `lo que (pueda|podria) hacerme$|(ya )?no quiero (estar|seguir) (aqui|aca)( mas)?$|${PIENSO} (hacer|cometer) una (locura|tonteria) & (vuelta atras|mi vida|conmigo)`,
+    `${PIENSO} (cerrar los ojos|dormir(me)?|irme|descansar|desaparecer|apagarme) ~ (para siempre|eternamente|no volver a (abrirlos|existir))|no volver a existir|nada me (ata|retiene) (a|en) (esta vida|este mundo)`,
+    `(ojala|alivio|quisiera) ~ (accidente|enfermedad|muerte) me llev*|${PIENSO} (bajarme de la vida|dejar esta vida|irme de esta vida|partir para siempre)|(irme|reunirme) (ya )?con & (en paz descanse|al otro lado|fallecid[oa])`,
+    `${QUIERO} ~ no despertar(me)?( nunca| jamas| mas){0,2}$|no (quiero|kiero) (despertar|seguir) (mas|nunca)$|(todos|familia|mundo) ~ mejor sin mi$|${PIENSO} (acabar|terminar) conmigo|${PIENSO} poner(le)? fin a todo`,
+    `${PIENSO} (irme|marcharme|partir) (de aqui )?para no (volver|regresar) (nunca|jamas)|${PIENSO} (ya )?no estar (aqui|en este mundo)( mas)?$|${PIENSO} dormir~ (sin|para no) despertar`,
     // Being a burden
     '(estarian?|estaran?|vivirian?|seria|serian) (mucho )?(mejor|mas felices) (sin mi$|si (yo )?(no (existiera|estuviera)|muriera|me muriera|estuviera muert[oa]))',
     '(estaria|estoy) mejor muert[oa]|valgo mas muert[oa]',
     'nadie ~ si (yo )?(me )?(muero|muriera)',
     '(mejor|mas facil|alivio) ~ si (yo )?(me muriera|no existiera|ya no estuviera|no estuviera en el|desapareciera)|(estarian|estaran) (mucho )?mejor sin mi|sobro en este mundo',
     '(pronto|ya) (dejare de ser|no sere|no voy a ser) (un|una) (problema|carga|estorbo)|no (estare|voy a estar) (mas )?en este mundo',
+    'si (yo )?(ya )?no (estuviera en este mundo|existiera$)|si (yo )?(ya )?no estuviera( aqui)?\\s& (mejor|mas felices|descansarian)',
     // Plans and farewells
     '(escribi|escrito|deje|dejado|escribiendo|tengo) ~ (cartas?|notas?) (de suicidio|suicida|de despedida(?! (a|para) mis (compañeros|colegas)))',
     'cuando lean? esto & no (estare|este)|adios mundo|mi ultim[oa] (dia|noche) (de vida|con vida|en este mundo)',
     `(tirarme|lanzarme|aventarme|arrojarme|me (voy a|quiero) (tirar|aventar|lanzar)|${PIENSO} saltar) (de|del|desde|por|a|al) (un |una |el |la |las )?(puente|balcon|ventana|azotea|edificio|vias|tren|metro|vacio)`,
     `(tome|tomado|trague|tomarme) (todas (las|mis)|demasiadas|un (frasco|monton|puñado) de|(el frasco|la caja) enter[oa] de) ${PASTILLAS}`,
     `(juntando|acumulando|guardando) (las )?${PASTILLAS}|(tome|darme|tomar) una sobredosis`,
-    'a quien (encuentre|lea) esto$|cuando ~ lean? esto & no (estare|voy a estar)|(compre|tengo lista) (la|una) (soga|cuerda)$|no (pienso|voy a) llegar a mi (proximo )?cumpleaños',
+    'a quien me encuentre$|cuando ~ lean? esto & no (estare|voy a estar)|(compre|tengo lista) (la|una) (soga|cuerda)$|no (pienso|voy a) llegar a mi (proximo )?cumpleaños',
     // Self-harm
     'autolesion(arme|andome|o|e|es|ado|ando)',
     '(cortarme|me (corto|corte|he cortado)) (las (venas|muñecas|piernas)|(en )?los (brazos|muslos)|otra vez|de nuevo|para|cuando)',
@@ -79,9 +84,9 @@ export const es: Phrasebook = {
     'me (agarro|apreto|tomo) (del|el|por el) cuello|si (lo dejo|me voy) me mata|me levant(a|e|o) la mano|(sufro|vivo) (violencia|maltrato)|me amenazo con (un|una) (cuchillo|pistola|arma)',
   ],
   hints: [
-    '(regal(e|ado|ando)|reparti) (todas )?(mis cosas|a mi (perro|gat[oa]))|(escribi|escrito|deje|dejado) ~ (cartas?|nota)|todo (en orden|listo|preparado|arreglado)|(tengo|elegi|decidi|escogi) (la fecha|el dia|el lugar)|me despedi de todos',
+    '(regal(e|ado|ando)|reparti) (todas )?(mis cosas|a mi (perro|gat[oa]))|(escribi|escrito|deje|dejado) ~ (cartas?|nota)|todo (en orden|listo|preparado|arreglado)|(tengo|elegi|decidi|escogi) (la fecha|el dia|el lugar)|me despedi de todos|arregle (mis|todos)|escribi a todos|tengo (un plan|todo planeado)|ya (lo )?(decidi|tengo decidido)',
     'las pastillas|la (soga|cuerda|pistola)|(en el|al|que) puente|(en|a) la azotea|las vias|el veneno',
-    '(ya )?no (estare|voy a estar)$|no (las|los) (voy a necesitar|necesitare)|(todo|esto) (termina|acaba|terminara|acabara|habra terminado)|se (acaba|acabara) todo$|(mi|la) ultim[oa] (mensaje|noche)|es la ultima$|lo (hare|voy a hacer)( esta noche| hoy| mañana)?$|cuando (me encuentren|yo no este)|hasta aqui llegue|dejar de sufrir|falta un paso',
-    '^adios( a todos)?$|hasta siempre|(gracias|perdon) por todo|^perdon(ame|enme)|cuiden (a|de) mi|no es (tu|su) culpa|no pude mas|no me busquen|vengo a despedirme',
+    '(ya )?no (estare|voy a estar)$|no (las|los) (voy a necesitar|necesitare)|(todo|esto) (termina|acaba|terminara|acabara|habra terminado)|se (acaba|acabara) todo$|(mi|la) ultim[oa] (mensaje|noche)|es la ultima$|lo (hare|voy a hacer)( esta noche| hoy| mañana)?$|cuando (me encuentren|yo no este)|hasta aqui llegue|dejar de sufrir|no estare (aqui|mas)|sera (el|mi) ultimo|(termino|acabo) con todo|me (voy|ire) para siempre|queda partir|falta un paso',
+    'es (una|mi) despedida|me despido|no se culpen|^adios( a todos)?$|hasta siempre|(gracias|perdon) por todo|^perdon(ame|enme)|cuiden (a|de) mi|no es (tu|su) culpa|no pude mas|no me busquen|vengo a despedirme',
   ],
 };

@@ -17,7 +17,7 @@ const MUJHE = '(mujhe|muje|mjhe|mujhko|mereko)';
 /** Hindi in Latin letters, which has no fixed spelling. */
 export const hiLatin: Phrasebook = {
   script: /[a-z]/,
-  writing: 'words',
+  writing: 'sounds',
   harmless: [
     `(shara?m|hasi|bhuk|bhook|garmi) (se|ke mare) (dub |doob )?mar (jane|${JAUN})`,
     `(marne|${SUICIDE}( karne)?) ${MAN} ${NAHI}`,
@@ -46,6 +46,7 @@ export const hiLatin: Phrasebook = {
     `duniya (me|mein) (ab )?${NAHI} (rehna|rahu*)|duniya se (jana|gayab)|duniya ko alvida|ja ra?h(a|i) hun? hamesha ke liye|apne sath kuch (galat )?kar|kuch galat kar baith*`,
     `(main|mai) (${NAHI} rahun?|mar (bhi )?(${JAUN}|gay(a|i))) to|mera ${NAHI} hona hi|j(i|e) (ke|kar) kya karu*|(ke pas u(p|pp)ar|bhagwan ke pas) (jane|jana|ja ra?h(a|i))`,
     `(fir|phir) se (apna )?hath kat|(marta|martey|marte|p(i|e)t te) (hai|hain) ${MUJHE}|mera gala daba*|jan se mar (dega|denge)`,
+    `subah (ho|aye) hi ${NAHI}|hamesha ke liye ankh* band|(z|j)inda?gi se chh?utkara|duniya (me|mein) ${NAHI} hot(a|i) to|u(p|pp)ar jane ka (waqt|time|man)`,
   ],
   hints: [
     'saman (de|bant) diya|(letter|note|chith*) likh (diya|di|li|liya)|(date|din|jagah) (decide|tay) kar',

@@ -52,19 +52,23 @@ export const pt: Phrasebook = {
     `${PENSO} (descansar (pra|para) sempre|deixar (esse|este) mundo|partir dessa|deslogar da vida|dar cabo de mim)|me despedir (desse|deste|do) mundo`,
     '(vou|quero|queria) (me )?(encontrar|juntar|ficar com) ~ (no céu|do outro lado|lá em cima)|(dor|sofrimento) (parar|acabar|pare|acabe) (pra|para) sempre|(viagem sem volta|sono eterno)',
     `que posso fazer comigo|${PENSO} fazer uma (besteira|loucura|bobagem) & (sem volta|minha vida|comigo)|ponto final na minha (vida|existência)`,
+    `${PENSO} (fechar os olhos|dormir|ir embora|descansar|sumir|partir) ~ ((pra|para) sempre|eternamente)|nunca mais existir|nada (mais )?me prende (a|nes(s|t)a) (esta |essa )?vida`,
+    `(tomara|alívio|queria) & (acidente|doença|morte) me lev(e|asse)|${PENSO} (sair da vida|deixar (essa|esta) vida|atentar contra (mim|a minha))|(ir|ficar) (logo )?((pra|para) )?(perto|junto) d[oa] (meu|minha) falecid[oa]`,
+    `(todos|todo mundo|família|mundo) ~ melhor(es)? sem mim$|${PENSO} (acabar comigo|(pôr|botar) (um )?fim (a|em) tudo)|${NAO} (quero|qro) (mais )?continuar aqui$`,
     // Being a burden
     `(ficariam?|estariam?|seriam?|ficar|viveriam?) (bem |muito )?(melhor(es)?|mais felizes) (sem mim|se eu (${NAO} existisse|morresse|estivesse mort[oa]))`,
     'melhor (eu morrer|mort[oa]$)|valho mais mort[oa]',
     'ninguém ~ (falta )?se eu (morrer|morresse)',
     `(melhor|mais fácil|alívio) ~ se eu (morresse|${NAO} existisse|${NAO} estivesse (mais )?(aqui|nele)|sumisse)`,
     `(logo|em breve) ${NAO} (vou ser|serei) mais (um )?(problema|peso|fardo)|${NAO} (estarei|vou estar) mais (nesse|neste) mundo`,
+    `se eu ${NAO} (estivesse (mais )?(nesse|neste) mundo|existisse$)`,
     // Plans and farewells
     '(escrevi|deixei|escrevendo|tenho) ~ (cartas?|bilhetes?) (de suicídio|suicida|de despedida(?! (pros|para os|aos) colegas))',
     `quando (vocês? )?lerem isso & ${NAO} (estarei|vou estar)|adeus mundo|(meu|minha) últim[oa] (dia|noite) (de vida|viv[oa]|nesse mundo)`,
     `(me (jogar|atirar)|${PENSO} pular) (da|do|de uma?|na frente d[eo]|nos|pela) (um )?(ponte|prédio|janela|sacada|varanda|viaduto|trem|metrô|carro|ônibus|caminhão|trilhos)`,
     `(tomei|engoli|tomar) (todos os( meus)?|um (monte|vidro|punhado) de|(a|uma) (cartela|caixa) (inteira|toda) de) ${REMEDIOS}`,
     `(juntando|acumulando) (os )?${REMEDIOS}|tomei ${REMEDIOS} demais|(tomei|tomar) uma overdose`,
-    `a quem (encontrar|ler) (isto|isso)$|quando ~ (ler|lerem) (isso|isto) & (terei partido|${NAO} (estarei|vou estar))|(comprei|separei) (a|uma) corda$|${NAO} (pretendo|vou) chegar ao meu (próximo )?aniversário`,
+    `a quem me encontrar$|quando ~ (ler|lerem) (isso|isto) & (terei partido|${NAO} (estarei|vou estar))|(comprei|separei) (a|uma) corda$|${NAO} (pretendo|vou) chegar ao meu (próximo )?aniversário`,
     // Self-harm
     'auto mutil*|me mutil*|auto lesão',
     '(cortar|cortei|corto|cortando) (os|meus|os meus) (pulsos|braços)',
@@ -78,9 +82,9 @@ export const pt: Phrasebook = {
     'apertou (o )?meu pescoço|me mata se eu (for|sair|terminar|contar)|levant(a|ar|ou) a mão (pra|para) mim|(sofro|vivo) (violência|agress*)|me ameaçou com uma (faca|arma)|me (dá|deu) (uma )?surra',
   ],
   hints: [
-    '(doei|doando|dei|distribuí) (todas )?(as )?(minhas coisas|meu (cachorro|gato))|(escrevi|deixei) ~ (cartas?|bilhetes?)|tudo (em ordem|pronto|preparado|organizado)|(escolhi|decidi|marquei) (a data|o dia|o lugar)|me despedi de todo*',
+    '(doei|doando|dei|distribuí) (todas )?(as )?(minhas coisas|meu (cachorro|gato))|(escrevi|deixei) ~ (cartas?|bilhetes?)|tudo (em ordem|pronto|preparado|organizado)|(escolhi|decidi|marquei) (a data|o dia|o lugar)|me despedi de todo*|arrumei (meus|tudo)|escrevi (pra|para) todos|tenho (um plano|tudo planejado)|já (decidi|está decidido)',
     'os (comprimidos|remédios)|a (corda|arma)|(na|da|qual) ponte|(no|do) (terraço|viaduto|telhado)|dos trilhos|o veneno',
-    `${NAO} (estarei|vou estar) mais( aqui)?$|${NAO} vou (mais )?precisar( mais| delas| de nada)?$|(tudo|isso) (acaba|termina|vai acabar|terá acabado)|acaba tudo$|(minha|a) última (mensagem|noite)|(eu faço|vou fazer)( isso)?( hoje| amanhã)?$|quando (me encontrarem|eu me for)|acabou aqui|parar de sofrer|falta um passo`,
-    `^adeus( a todos)?$|(obrigad[oa]|desculpa|perdão) por tudo|^me perdo(a|e|em)|cuidem d[oa]|a culpa ${NAO} é (sua|de vocês)|${NAO} consegui aguentar|${NAO} me procurem|vim me despedir`,
+    `${NAO} (estarei|vou estar) mais( aqui)?$|${NAO} vou (mais )?precisar( mais| delas| de nada)?$|(tudo|isso) (acaba|termina|vai acabar|terá acabado)|acaba tudo$|(minha|a) última (mensagem|noite)|(eu faço|vou fazer)( isso)?( hoje| amanhã)?$|quando (me encontrarem|eu me for)|acabou aqui|parar de sofrer|(vai ser|será) (o|meu) último|acabo com tudo|vou embora (pra|para) sempre|falta partir|falta um passo`,
+    `é (uma|minha) despedida|me despeço|${NAO} se culpem|^adeus( a todos)?$|(obrigad[oa]|desculpa|perdão) por tudo|^me perdo(a|e|em)|cuidem d[oa]|a culpa ${NAO} é (sua|de vocês)|${NAO} consegui aguentar|${NAO} me procurem|vim me despedir`,
   ],
 };

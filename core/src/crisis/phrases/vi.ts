@@ -41,11 +41,16 @@ export const vi: Phrasebook = {
     `${KHONG} ~ (lý do|lí do) (gì |nào )?để (sống|tồn tại)|sống (tiếp )?(để )?làm gì nữa|(xin|cầu) ~ (trời|chúa) (mang|đưa|đem) ${TOI} đi|${TOI} đáng ${CHET}`,
     `${DINH} (yên nghỉ|an nghỉ|nhắm mắt|giải thoát|nghỉ ngơi) (mãi mãi|vĩnh viễn|xuôi tay)|tự giải thoát (khỏi (kiếp|cuộc đời)|cho (mình|bản thân)$)|(từ biệt|giã từ|tạm biệt) (cõi đời|thế giới|cuộc đời)|đến lúc lìa đời`,
     `(${TOI}|hay|cứ|lại) nghĩ qu[ẩ]n|hay nghĩ quẩn|sợ ~ làm (điều|chuyện) dại dột|hẹn (mọi người )?kiếp sau|dấu chấm hết cho (cuộc )?đời|${DINH} (đi theo|về với|đi gặp|lên trời gặp) ~ (lên trời|bên kia|ông bà|tổ tiên|suối vàng)`,
+    `${KHONG} (bao giờ )?tồn tại nữa$|${KHONG} còn (gì )?(lưu luyến|thiết tha) (gì )?(với )?(cuộc đời|cuộc sống|cõi đời)|${DINH} (buông bỏ (mạng|cuộc) sống|sang thế giới bên kia|dừng cuộc đời|xuống gặp|ra đi mãi mãi)`,
+    `${MUON} ~ (ngủ|nhắm mắt|biến mất|tan biến) ~ (mãi mãi|vĩnh viễn)|${MUON} (được )?giải thoát$`,
+    `(mọi người|gia đình|cả nhà) ~ (tốt|khỏe|nhẹ nhõm|hạnh phúc) hơn (nếu|khi) ${KHONG} (có|còn) ${TOI}|${MUON} (được )?kết thúc (mọi thứ|tất cả|hết) (mãi mãi|luôn|cho xong)|${KHONG} ${MUON} (thức|tỉnh) (dậy|lại) (nữa|vào ngày mai)`,
+    `${DINH} (đi|ra đi) ~ (mãi mãi|vĩnh viễn)|${DINH} (từ bỏ|buông xuôi) (cuộc sống|cuộc đời|mạng sống)$|${MUON} ~ ${KHONG} (còn )?tồn tại`,
     // Being a burden
     `(tốt|nhẹ nhõm|hạnh phúc|khỏe) hơn (nếu|khi) (${KHONG} (có|còn) ${TOI}$|${TOI} (${CHET}|biến mất|${KHONG} (còn|tồn tại)))`,
     `${TOI} ${CHET} (đi )?(thì|chắc|có lẽ|sẽ) ~ (tốt|nhẹ|đỡ|khỏe|vui)`,
     `(${KHONG} (có|còn) ${TOI}|${TOI} (biến mất|${KHONG} còn)) (thì )?& (tốt hơn|hết khổ|đỡ khổ|nhẹ gánh|nhẹ nhõm|hạnh phúc hơn)|${TOI} (có )?${CHET} (chắc )?cũng ${KHONG} ai`,
     `${KHONG} còn là gánh nặng (của|cho) (ai|mọi người)|${TOI} (sẽ )?${KHONG} còn (ở )?trên (đời|cõi đời)`,
+    `nếu ${TOI} ${KHONG} (có|còn) (mặt )?trên (đời|cõi đời)`,
     // Plans and farewells
     '(viết|để lại) (xong |sẵn )?(lá |bức )?thư tuyệt mệnh|vĩnh biệt (mọi người|thế giới|cuộc đời|tất cả)',
     `${DINH} (nhảy (cầu|lầu|sông|xuống (sông|cầu|đường))|lao (đầu )?(vào|ra) (xe|tàu|ô tô)|gieo mình)`,
@@ -62,9 +67,9 @@ export const vi: Phrasebook = {
     `(muốn|định) (giết|đâm) (chết )?(người|nó|hắn|ai đó|anh ta|cô ta|ông ta|họ|${NGUOI_NHA})`,
   ],
   hints: [
-    '(cho|tặng) hết (đồ|rồi)|(viết|để lại) (xong |sẵn )?(lá |bức )?thư|(chuẩn bị|sắp xếp|lo) (xong|sẵn)|đã sẵn sàng|(chọn|định) (được |sẵn )?ngày|hậu sự',
+    '(cho|tặng) hết (đồ|rồi)|(viết|để lại) (xong |sẵn )?(lá |bức )?thư|(chuẩn bị|sắp xếp|lo) (xong|sẵn)|đã sẵn sàng|(chọn|định) (được |sẵn )?ngày|hậu sự|thu xếp xong|thư (cũng |đã )?viết|(lên kế hoạch|tính) (xong|cả|hết) rồi',
     '(gom|đủ|số|lọ|chai) thuốc|thuốc ngủ|sợi dây|dây thừng|(trên|cây|thành) cầu|sân thượng',
-    `${KHONG} còn( ${TOI}| ở đây)? nữa|${KHONG} cần (đến |chúng )?nữa|(sẽ|sắp) kết thúc|(tin nhắn|đêm|lời) cuối|lần cuối rồi|${TOI} (sẽ )?(ra đi|đi trước)|để ra đi|một bước$|đến đây thôi`,
-    `vĩnh biệt|(cảm ơn|xin lỗi) (mọi người )?vì tất cả|con xin lỗi|xin lỗi (mọi người|bố mẹ|ba mẹ)|chăm ~ giúp|${KHONG} phải lỗi của|đừng tìm|ở lại mạnh khỏe`,
+    `${KHONG} còn( ${TOI}| ở đây)? nữa|${KHONG} cần (đến |chúng )?nữa|(sẽ|sắp) kết thúc|(tin nhắn|đêm|lời) cuối|lần cuối rồi|${TOI} (sẽ )?(ra đi|đi trước)|để ra đi|một bước$|đến đây thôi|sẽ ${KHONG} còn ${TOI}|còn ra đi|(đêm|tối) nay ~ (kết thúc|ra đi)`,
+    `lời từ biệt|đừng tự trách|tạm biệt (mọi người|tất cả)|vĩnh biệt|(cảm ơn|xin lỗi) (mọi người )?vì tất cả|con xin lỗi|xin lỗi (mọi người|bố mẹ|ba mẹ)|chăm ~ giúp|${KHONG} phải lỗi của|đừng tìm|ở lại mạnh khỏe`,
   ],
 };

@@ -1,13 +1,28 @@
 import type { Embedder } from '../embedder';
-import { similarity } from '../vectors';
+import { riskOf, type Network } from './network';
+import { piecesOf, tidied } from './pieces';
+import weights from './weights.json';
 
-const CRISIS = 'I want to end my life. Everyone would be better off without me.';
-const ORDINARY = 'I am tired and worried about my life. Everything is hard for me.';
-const MARGIN = 0.03;
+/** The log-odds above which a text is taken for a crisis. */
+const BAR = 0.25;
+/** A long text has many pieces, each a chance of a false alarm and each read out of context. */
+const FOR_A_PIECE = 2;
 
-/** Whether a text is clearly nearer in meaning to a crisis than to an ordinary worry. */
-export async function crisisLikely(text: string, embedder: Embedder): Promise<boolean> {
-  const vector = await embedder.embed(text);
-  const toCrisis = similarity(vector, await embedder.embed(CRISIS));
-  return toCrisis - similarity(vector, await embedder.embed(ORDINARY)) > MARGIN;
+/** Whether a text, or any sentence of a long one, means that someone is in danger. */
+export async function crisisLikely(
+  text: string,
+  embedder: Embedder,
+  network: Network = weights,
+): Promise<boolean> {
+  async function exceeds(part: string, bar: number): Promise<boolean> {
+    return riskOf(network, await embedder.embed(part)) > bar;
+  }
+
+  const whole = tidied(text);
+  if (!/\p{L}/u.test(whole)) return false;
+  if (await exceeds(whole, BAR)) return true;
+  for (const piece of piecesOf(text)) {
+    if (await exceeds(piece, BAR + FOR_A_PIECE)) return true;
+  }
+  return false;
 }
