@@ -48,11 +48,13 @@ function Launch(): ReactElement {
 }
 
 export function Root(): ReactElement | null {
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
+  // Begun in the first render, a frame sooner than an effect could.
+  const [opening] = useState(() => {
     const { language, guideId } = device$.peek();
-    void Promise.all([showLanguage(language), openGuide(guideId)]).then(() => setReady(true));
-  }, []);
+    return Promise.all([showLanguage(language), openGuide(guideId)]);
+  });
+  const [ready, setReady] = useState(false);
+  useEffect(() => void opening.then(() => setReady(true)), [opening]);
   if (!ready) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
