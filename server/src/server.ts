@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { signalsCrisis } from '@daily-wisdom/core/crisis/screen';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
@@ -10,6 +11,14 @@ import type { ServerSettings } from './settings';
 import { blaming } from './setup-error';
 
 const SWEEP_EVERY_MS = 10 * MINUTE_MS;
+
+/**
+ * The crisis phrases compile over their first two uses in each script, which holds up the whole
+ * process for a second or more. That must be over before any request or lease is waiting.
+ */
+function compileCrisisPhrases(): void {
+  for (const text of ['a', 'a 가 あ 一 ก क']) [text, text].forEach(signalsCrisis);
+}
 
 /** Stops listening and waits for the requests in hand, but not for their kept-alive sockets. */
 async function drain(app: FastifyInstance): Promise<void> {
@@ -43,6 +52,7 @@ export async function startServer(
   };
   const app = buildApp(context, { webDir });
   await app.ready();
+  compileCrisisPhrases();
   const address = await blaming('PORT or HOST', () =>
     app.listen({ port: settings.PORT, host: settings.HOST }),
   );

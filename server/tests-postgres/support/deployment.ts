@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFailed, onTestFinished, vi } from 'vitest';
 import type { Session } from '@daily-wisdom/core/contracts/auth';
 import { Client, type Transport } from '../../tests/support/client';
 import { lastCode, startMailRelay, type MailRelay } from '../../tests/support/mail-relay';
@@ -9,6 +9,8 @@ import { createDatabase } from '../../tests/support/test-database';
 import { ModelServer } from './model-server';
 
 type Environment = Record<string, string>;
+
+const INFO_LINES = /^\{"level":30,.*\n/gm;
 
 export const PATIENCE = { timeout: 60_000, interval: 100 };
 
@@ -26,6 +28,8 @@ export class Command {
       stream?.on('data', (chunk) => (this.output += chunk));
     }
     this.exitCode = once(this.child, 'close').then(([code]) => code);
+    // A status alone does not say why a server failed; its log does.
+    onTestFailed(() => console.error(this.output.replace(INFO_LINES, '')));
     onTestFinished(async () => void (await this.signal('SIGKILL')));
   }
 
