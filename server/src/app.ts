@@ -1,5 +1,4 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { accountRoutes } from './features/account/routes';
 import { answerRoutes } from './features/answers/routes';
@@ -15,6 +14,7 @@ import { addWebApp, allowLoopbackOrigins } from './http/browsers';
 import { addGate } from './http/gate';
 import { describeError, RouteLog } from './http/logging';
 import { replyToError } from './http/refusal';
+import { applySchemas } from './http/schemas';
 
 /** Room for the longest note in the widest characters. */
 const BODY_LIMIT_BYTES = 128 * 1024;
@@ -27,8 +27,7 @@ interface AppOptions {
 }
 
 export function addRoutes(api: Api, context: Context): void {
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  applySchemas(api);
   addGate(api, context);
   serviceRoutes(api, context);
   signInRoutes(api, context);

@@ -285,3 +285,20 @@ describe('quota', () => {
     expect(await ana.account()).toMatchObject({ entitlement: { status: 'expired' }, quota: FREE });
   });
 });
+
+test('people who call at the same instant each get their own quota and answers', async () => {
+  const world = start();
+  const people = await times(4, async (index) => {
+    const client = await world.subscriber({ timezone: 'UTC' });
+    await alreadyAnswered(world, client, index + 1, '2027-03-10');
+    return client;
+  });
+  const id = randomUUID();
+  const [, second] = await Promise.all([people[0]?.ask(), people[1]?.ask({ id })]);
+
+  const accounts = await Promise.all(people.map((client) => client.account()));
+  expect(accounts).toMatchObject([28, 27, 27, 26].map((left) => ({ quota: { day: { left } } })));
+  const missing = { status: 404, body: { reason: 'not_found' } };
+  const replies = await Promise.all(people.map((client) => client.call('GET', `/answers/${id}`)));
+  expect(replies).toEqual([missing, second, missing, missing]);
+});

@@ -1,6 +1,5 @@
-import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { Context } from '../context';
+import { batched } from '../db/batched';
 import { prepared } from '../db/prepared';
 import { entitlements, requestCounts, sessions, users } from '../db/schema';
 import { after, MINUTE_MS } from '../durations';
@@ -8,13 +7,13 @@ import { after, MINUTE_MS } from '../durations';
 interface Arrival {
   clientDigest: string;
   tokenDigest: string;
+  now: Date;
 }
 
 const countAndIdentify = prepared(
   'count_and_identify',
   ['clients', 'tokens', 'now', 'windowEndsAt'],
   (db, { clients, tokens, now, windowEndsAt }) => {
-    // The inner selects hide the arrays' sizes, for which PostgreSQL would plan afresh each time.
     const arrived = db.$with('arrived', {}).as(sql`
       select * from unnest((select ${clients}::text[]), (select ${tokens}::text[]))
       with ordinality as arrived (client, token, place)`);
@@ -45,22 +44,13 @@ const countAndIdentify = prepared(
   },
 );
 
-type Standing = Awaited<ReturnType<typeof countAndIdentify>>[number];
-
-/**
- * Counts a request against its client and finds its sender. All that arrive in one turn of the
- * event loop share one round trip, so the busier a server is, the less each costs.
- */
-export function arrivalDesk(context: Context): (arrival: Arrival) => Promise<Standing> {
-  const loader = new DataLoader<Arrival, Standing>(
-    (arrivals) =>
-      countAndIdentify(context.db, {
-        clients: arrivals.map(({ clientDigest }) => clientDigest),
-        tokens: arrivals.map(({ tokenDigest }) => tokenDigest),
-        now: context.now(),
-        windowEndsAt: after(context.now(), MINUTE_MS),
-      }),
-    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-  );
-  return (arrival) => loader.load(arrival);
-}
+/** Counts a request against its client and finds its sender. */
+export const announce = batched((db, arrivals: readonly Arrival[]) => {
+  const now = new Date(Math.max(...arrivals.map((arrival) => arrival.now.getTime())));
+  return countAndIdentify(db, {
+    clients: arrivals.map(({ clientDigest }) => clientDigest),
+    tokens: arrivals.map(({ tokenDigest }) => tokenDigest),
+    now,
+    windowEndsAt: after(now, MINUTE_MS),
+  });
+});

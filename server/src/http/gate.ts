@@ -5,7 +5,7 @@ import { digest, keyedDigest } from '../digest';
 import type { Member } from '../features/account/account';
 import { renewSession } from '../features/sign-in/sessions';
 import type { Api } from './api';
-import { arrivalDesk } from './arrivals';
+import { announce } from './arrivals';
 import { Refusal } from './refusal';
 
 /** Requests a minute from one client address. Many phones can share a carrier's address. */
@@ -31,7 +31,6 @@ export function tokenDigestOf(request: FastifyRequest): string {
 /** Limits the rate of every route added to `api`, and closes those that were not opened. */
 export function addGate(api: Api, context: Context): void {
   const { settings } = context;
-  const announce = arrivalDesk(context);
   api.decorateRequest('member');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -40,10 +39,11 @@ export function addGate(api: Api, context: Context): void {
 
     const now = context.now();
     const tokenDigest = tokenDigestOf(request);
-    const found = await announce({
+    const found = await announce(context.db, {
       // A socket that has already closed has no address.
       clientDigest: keyedDigest(settings.SECRET, rate, normalizeIP(request.ip ?? '')),
       tokenDigest,
+      now,
     });
     const limit = settings.RATE_LIMIT_PER_MINUTE ?? RATES[rate === 'none' ? 'general' : rate];
     if (found.count > limit) {

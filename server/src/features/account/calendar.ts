@@ -62,10 +62,9 @@ export function endOfDay({ timezone, heldDay, heldUntil }: Calendar, day: string
   return new Date(Math.max(startOfDate(dayAfter(day), timezone).getTime(), heldUntil.getTime()));
 }
 
-export function monthOf(day: string): { first: string; last: string } {
+export function lastOfMonth(day: string): string {
   const date = new Date(day);
-  const last = Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0);
-  return { first: `${day.slice(0, 8)}01`, last: keyOf(last) };
+  return keyOf(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0));
 }
 
 /** The calendar after a move to `timezone`, which counts from the next day. */

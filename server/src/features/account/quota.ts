@@ -1,28 +1,33 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Quota } from '@daily-wisdom/core/contracts/account';
 import { ANSWERS_PER_DAY, ANSWERS_PER_MONTH } from '@daily-wisdom/core/limits';
+import { batched } from '../../db/batched';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { answers } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import type { Member } from './account';
-import { countedDay, endOfDay, monthOf } from './calendar';
+import { countedDay, endOfDay, lastOfMonth } from './calendar';
 import { hasPremium } from './entitlement';
 
-const countDone = prepared('count_done', ['userId', 'day', 'first', 'last'], (db, value) =>
+const countEach = prepared('count_done', ['userIds', 'days'], (db, { userIds, days }) =>
   db
-    .select({
-      onDay: sql<number>`count(*) filter (where ${answers.day} = ${value.day})::int`,
-      inMonth: sql<number>`count(*)::int`,
-    })
-    .from(answers)
-    .where(
-      and(
-        eq(answers.userId, value.userId),
-        between(answers.day, value.first, value.last),
-        eq(answers.status, 'done'),
-      ),
-    ),
+    .select({ onDay: sql<number>`on_day`, inMonth: sql<number>`in_month` })
+    .from(
+      sql`
+      unnest((select ${userIds}::uuid[]), (select ${days}::date[])) with ordinality as asked (member, today, place),
+      lateral (
+        select count(*) filter (where day = today)::int as on_day, count(*)::int as in_month
+        from answers
+        where user_id = member and status = 'done'
+          and day >= date_trunc('month', today::timestamp)::date
+          and day < (date_trunc('month', today::timestamp) + interval '1 month')::date
+      ) done`,
+    )
+    .orderBy(sql`place`),
+);
+
+const countDone = batched((db, asked: readonly { userId: string; day: string }[]) =>
+  countEach(db, { userIds: asked.map(({ userId }) => userId), days: asked.map(({ day }) => day) }),
 );
 
 /** What a member has left. Only finished answers count. */
@@ -31,17 +36,16 @@ export async function quotaOf(db: Database, member: Member, now: Date): Promise<
   if (!hasPremium(entitlement, now)) return { kind: 'free', left: user.freeAnswerUsed ? 0 : 1 };
 
   const day = countedDay(user, now);
-  const month = monthOf(day);
-  const [done] = await countDone(db, { userId: user.id, day, ...month });
+  const done = await countDone(db, { userId: user.id, day });
   return {
     kind: 'premium',
     day: {
-      left: Math.max(0, ANSWERS_PER_DAY - (done?.onDay ?? 0)),
+      left: Math.max(0, ANSWERS_PER_DAY - done.onDay),
       resetsAt: endOfDay(user, day).toISOString(),
     },
     month: {
-      left: Math.max(0, ANSWERS_PER_MONTH - (done?.inMonth ?? 0)),
-      resetsAt: endOfDay(user, month.last).toISOString(),
+      left: Math.max(0, ANSWERS_PER_MONTH - done.inMonth),
+      resetsAt: endOfDay(user, lastOfMonth(day)).toISOString(),
     },
   };
 }

@@ -1,20 +1,28 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { reflectionSchema, type Answer } from '@daily-wisdom/core/contracts/answers';
 import type { Language } from '@daily-wisdom/core/languages';
 import { SUPPORT_TEXT } from '@daily-wisdom/core/support';
 import type { Context } from '../../context';
+import { batched } from '../../db/batched';
 import { prepared } from '../../db/prepared';
 import { answers, type AnswerRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 
 const POLL_MS = 250;
 
-const selectAnswer = prepared('select_answer', ['userId', 'id'], (db, { userId, id }) =>
+const selectEach = prepared('select_answers', ['userIds', 'ids'], (db, { userIds, ids }) =>
   db
-    .select()
-    .from(answers)
-    .where(and(eq(answers.userId, userId), eq(answers.id, id))),
+    .select({ answer: answers })
+    .from(
+      sql`unnest((select ${userIds}::uuid[]), (select ${ids}::uuid[])) with ordinality as asked (member, wanted, place)`,
+    )
+    .leftJoin(answers, and(eq(answers.userId, sql`member`), eq(answers.id, sql`wanted`)))
+    .orderBy(sql`place`),
+);
+
+const selectAnswer = batched((db, asked: readonly { userId: string; id: string }[]) =>
+  selectEach(db, { userIds: asked.map(({ userId }) => userId), ids: asked.map(({ id }) => id) }),
 );
 
 /**
@@ -27,7 +35,7 @@ export async function awaitAnswer(
   id: string,
 ): Promise<AnswerRow | undefined> {
   for (;;) {
-    const [row] = await selectAnswer(context.db, { userId, id });
+    const row = (await selectAnswer(context.db, { userId, id })).answer ?? undefined;
     if (row?.status !== 'pending' || row.leaseEndsAt <= context.now()) return row;
     await sleep(POLL_MS);
   }

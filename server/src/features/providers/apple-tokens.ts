@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { compactDecrypt, CompactEncrypt, decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { identities } from '../../db/schema';
 import { keyedDigest } from '../../digest';
 import { after, MINUTE_MS } from '../../durations';
@@ -56,13 +57,20 @@ export async function sealedRefreshToken(
     .encrypt(sealingKey(context));
 }
 
+const selectTokens = prepared('select_refresh_tokens', ['userId'], (db, { userId }) =>
+  db
+    .select({ refreshToken: identities.refreshToken })
+    .from(identities)
+    .where(eq(identities.userId, userId)),
+);
+
 /** Tells Apple that the account is ending. Its deletion must go ahead whatever Apple says. */
 export async function revokeAppleTokens(
   context: Context,
   userId: string,
   log: FastifyBaseLogger,
 ): Promise<void> {
-  const linked = await context.db.select().from(identities).where(eq(identities.userId, userId));
+  const linked = await selectTokens(context.db, { userId });
   for (const { refreshToken } of linked) {
     if (!refreshToken) continue;
     try {
