@@ -31,6 +31,8 @@ const stamp = join(folder, '.source-digest');
 await import('./make-fonts');
 const digest = await sourceDigest();
 if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== digest) {
-  await finished(expo(['export', '--platform', 'web', '--output-dir', folder]));
+  // mobile/.env is for the phones. Its server address would send a local demo to production.
+  const env = { EXPO_NO_DOTENV: '1' };
+  await finished(expo(['export', '--platform', 'web', '--output-dir', folder], env));
   await writeFile(stamp, digest);
 }

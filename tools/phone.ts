@@ -16,6 +16,7 @@ const server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { ...process.env, HOST: host },
 });
+// The mode that `expo run:*` starts Metro in. It needs no expo-dev-client, and keeps Expo Go out.
 const metro = expo(['start', '--dev-client'], {
   EXPO_PUBLIC_API_URL: url,
   REACT_NATIVE_PACKAGER_HOSTNAME: host,
