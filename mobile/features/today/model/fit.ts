@@ -10,7 +10,9 @@ const RAG = 1.18;
 /** In ems: Han, kana and Hangul are square, marks take no room, and other letters about half. */
 function widthOf(text: string): number {
   const squares = text.match(/[\u3000-\ud7af\uff00-\uffef]/g)?.length ?? 0;
-  return squares + (text.replace(/\p{Mn}/gu, '').length - squares) / 2;
+  // Japanese lines end at a phrase, which is earlier still than a word.
+  const phrasing = /[\u3040-\u30ff]/.test(text) ? 1.15 : 1;
+  return squares * phrasing + (text.replace(/\p{Mn}/gu, '').length - squares) / 2;
 }
 
 /**
