@@ -22,7 +22,7 @@ export interface SageStatus {
   writer: 'local' | 'remote' | 'stand-in';
   /** False while a model is being downloaded or warmed up. */
   ready: boolean;
-  /** The spec's 15 s, or more in demo mode on a machine that cannot meet it. */
+  /** 15 s, or more in demo mode on a machine that cannot meet it. */
   timeLimitMs: number;
 }
 
