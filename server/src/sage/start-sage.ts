@@ -1,4 +1,3 @@
-import { signalsCrisis } from '@daily-wisdom/core/crisis/screen';
 import { ANSWER_TIME_LIMIT_MS } from '@daily-wisdom/core/limits';
 import { createSage, screen } from './create-sage';
 import { loadEmbedder, type LoadedEmbedder } from './embedder';
@@ -47,9 +46,6 @@ export async function startSage(options: SageOptions): Promise<Sage> {
   const stopping = new AbortController();
   const { signal } = stopping;
   const say = (line: string): void => (signal.aborted ? undefined : options.say(line));
-
-  // The phrases compile on first use, which takes most of a second that no request should wait.
-  for (const text of ['a quiet day', 'a “quiet” day']) signalsCrisis(text);
 
   const wanted = options.embedding !== 'none';
   const downloading = wanted && !isCached(EMBEDDING_MODEL);
