@@ -66,6 +66,7 @@ describe('language', () => {
     ['th', 'วันนี้คุณคงเหนื่อยมาก ลอง休息สักครู่นะ'],
     ['vi', 'Hôm nay bạn đã rất mệt. Hãy 放下 một chút.'],
     ['es', `${samples.es.reflection} You are not alone in this.`],
+    ['pt', `${samples.pt.reflection} Você não sabe tudo, but it's not true.`],
   ])('refuses mixed %s', (language, reflection) => {
     expect(verdictOn({ reflection }, { language })).toBe('wrong_language');
   });

@@ -18,8 +18,8 @@ const VIETNAMESE_LETTER = /[ăđơưĩũ\u1EA0-\u1EF9]/u;
 
 /** Common words that belong to one of the four Latin-script languages and to none of the others. */
 const MARKERS = Object.entries({
-  en: 'the and you your is are of that it this with for what have not in on one yourself can when down',
-  es: 'el la los las y es un una con del al lo en su sus tus hoy pero muy más cuando puedes eso hay sin qué ti tres cosa',
+  en: 'the and you your is are of that it this with for what have not in on one yourself can when down but was be if we they how will feel',
+  es: 'el la los las y es un una del al lo en su sus tus hoy pero muy más cuando puedes eso hay sin qué ti tres cosa',
   pt: 'você não é um uma com os em na seu sua seus suas hoje mas muito mais quando pode isso sem ao da pela pelo e três coisa',
   vi: 'bạn và là của không một những có được trong này hãy để với cho điều mình khi đang rồi phút',
 }).map(([language, list]) => {
@@ -30,7 +30,7 @@ const MARKERS = Object.entries({
 
 const MIN_OWN_SHARE = 0.6;
 /** As many marker words as make a clause, more than a name or a title would hold. */
-const FOREIGN_CLAUSE = 4;
+const FOREIGN_CLAUSE = 3;
 /** So few words may happen to hold no marker at all. */
 const SHORT_SENTENCE = 20;
 

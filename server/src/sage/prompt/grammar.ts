@@ -29,25 +29,48 @@ const WRITING: ByLanguage<Writing> = {
 const SHARED = "A-Za-z0-9 ,;:'’%$、，；：・\\x2D";
 
 /**
- * The first words of each English sentence. Left to itself, a small model explains the passage and
- * forgets the person; these lead it through what happened, the feeling, the passage and comfort.
+ * The first words of each sentence. Left to itself, a small model explains the passage and forgets
+ * the person; these lead it through what happened, the feeling, the passage and comfort. They also
+ * keep it from sliding into English, which a shared script cannot.
  */
-const REFLECTION_LEADS = [
-  ['It sounds', 'It must'],
-  ['No wonder you feel', 'Of course you feel'],
-  ['The passage'],
-  ['You'],
-];
+const LEADS: Partial<ByLanguage<{ reflection: string[][]; practice?: string[] }>> = {
+  en: {
+    reflection: [
+      ['It sounds', 'It must'],
+      ['No wonder you feel', 'Of course you feel'],
+      ['The passage'],
+      ['You'],
+    ],
+  },
+  es: {
+    reflection: [
+      ['Parece que', 'Debe de ser'],
+      ['Es natural que'],
+      ['El pasaje'],
+      ['Puedes', 'No tienes que'],
+    ],
+    practice: ['Durante cinco minutos,', 'Escribe', 'Respira'],
+  },
+  pt: {
+    reflection: [['Parece que', 'Deve ser'], ['É natural que você'], ['A passagem'], ['Você']],
+    practice: ['Por cinco minutos,', 'Escreva', 'Respire'],
+  },
+  vi: {
+    reflection: [['Có vẻ', 'Hẳn là'], ['Thật dễ hiểu khi bạn'], ['Đoạn trích'], ['Bạn']],
+    practice: ['Hãy'],
+  },
+};
 
 function ledBy(leads: string[]): string {
   return `(${leads.map((lead) => `"${lead} "`).join(' | ')}) sentence`;
 }
 
 function partsOf(guideId: GuideId, language: Language): { reflection: string; practice: string } {
-  if (language === 'en') {
+  const leads = LEADS[language];
+  if (leads) {
     return {
-      reflection: REFLECTION_LEADS.map(ledBy).join(' " " '),
-      practice: ledBy(examples[guideId].map(({ practiceLead }) => practiceLead)),
+      reflection: leads.reflection.map(ledBy).join(' " " '),
+      practice: ledBy(leads.practice ?? examples[guideId].map(({ practiceLead }) => practiceLead)),
     };
   }
   const { stops, spaced } = WRITING[language];
