@@ -28,7 +28,9 @@ test('acceptance 8: the Plaza length limit', async ({ phone }) => {
 
 test('acceptance 9: warmth once per user', async ({ phone, server }) => {
   const author = await server.member(newEmail());
-  const { id, text } = await author('POST', '/plaza', { text: 'You made it through today.' });
+  const { id, text } = await author('POST', '/plaza', {
+    text: 'May tomorrow be a little lighter.',
+  });
   await phone.signIn();
   await phone.tab('Plaza');
   const row = phone.page.getByRole('listitem').filter({ hasText: text });
