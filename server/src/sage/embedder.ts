@@ -1,5 +1,5 @@
 import { obtainModel } from './models/cache';
-import { EMBEDDING_MODEL } from './models/catalogue';
+import { EMBEDDING_MODEL } from './models/embedding-model';
 import { llamaRuntime } from './models/runtime';
 import { unitSum } from './vectors';
 

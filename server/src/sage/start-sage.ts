@@ -2,7 +2,7 @@ import { ANSWER_TIME_LIMIT_MS } from '@daily-wisdom/core/limits';
 import { createSage, screen } from './create-sage';
 import { loadEmbedder, type LoadedEmbedder } from './embedder';
 import { isCached } from './models/cache';
-import { EMBEDDING_MODEL } from './models/catalogue';
+import { EMBEDDING_MODEL } from './models/embedding-model';
 import type { Errand } from './models/download';
 import { reasonOf } from './reason';
 import { preparePassages } from './relevance/passage-vectors';

@@ -6,7 +6,7 @@ import { GUIDE_IDS, type GuideId } from '@daily-wisdom/core/guides';
 import { loadPassages } from '@daily-wisdom/core/passages';
 import type { Embedder } from '../embedder';
 import { modelsFolder } from '../models/cache';
-import { EMBEDDING_MODEL } from '../models/catalogue';
+import { EMBEDDING_MODEL } from '../models/embedding-model';
 
 const prepared = new WeakMap<Embedder, Map<string, number[]>>();
 
