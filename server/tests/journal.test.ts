@@ -128,6 +128,42 @@ describe('the last write', () => {
   });
 });
 
+describe('a fast phone that repeats a write after a lost reply', () => {
+  const SOON = '2027-03-10T12:00:05.000Z';
+  const NEXT_YEAR = '2028-03-10T12:00:00.000Z';
+
+  test.each([
+    ['an edit', 'fast', NEXT_YEAR],
+    ['an edit whose time has come since', 'fast', SOON],
+    ['a deletion', null, NEXT_YEAR],
+  ])('does not undo what was written in between: %s', async (_name, text, updatedAt) => {
+    const world = start();
+    const ana = await world.signIn();
+    const id = randomUUID();
+    const send = (): Promise<Reply<Entry>> =>
+      text ? ana.save(id, { text, updatedAt }) : remove(ana, id, `updatedAt=${updatedAt}`);
+    await send();
+    world.pass(1000);
+    // The other device's clock is fast too.
+    const other = await ana.save(id, { text: 'in between', updatedAt: '2029-01-01T00:00:00Z' });
+    const { cursor } = await ana.sync();
+    world.pass(9000);
+
+    expect((await send()).body).toEqual({ ...other.body, updatedAt });
+    expect((await ana.sync(cursor)).entries).toEqual([other.body]);
+  });
+
+  test('is told apart from one that sends other words with the same time', async () => {
+    const world = start();
+    const ana = await world.signIn();
+    const id = randomUUID();
+    await ana.save(id, { text: 'first', updatedAt: NEXT_YEAR });
+    world.pass(1000);
+
+    expect((await ana.save(id, { text: 'second', updatedAt: NEXT_YEAR })).body.text).toBe('second');
+  });
+});
+
 describe('deletion', () => {
   test("outlasts an older copy, and erases the text and the answer's, but not its count", async () => {
     const world = start();

@@ -7,16 +7,25 @@ export function entryOf(fields) {
   return { id, kind: 'note', ...blank, deleted: false, updatedAt: createdAt, ...fields, createdAt };
 }
 
-/** The server's rules for one account: clamped times, the last write wins, pages by revision. */
+/** The server's rules for one account: clamped times, repeats, the last write wins, pages. */
 export function modelServer({ now = () => Date.now(), pageSize = 200 } = {}) {
   const rows = new Map();
+  const earlyWrites = new Set();
   let revision = 0;
   const clamped = (moment) => iso(Math.min(Date.parse(moment), now()));
   const rank = (entry) => [entry.updatedAt, Number(entry.deleted), entry.text].join(' ');
 
-  const write = (entry) => {
+  const write = (entry, dated = entry.updatedAt) => {
     const held = rows.get(entry.id)?.entry;
-    if (!held || rank(entry) > rank(held)) rows.set(entry.id, { entry, revision: ++revision });
+    const mark = entry.id + rank({ ...entry, updatedAt: dated });
+    if (earlyWrites.has(mark)) {
+      rows.set(entry.id, { entry: held, revision: ++revision });
+      return { ...structuredClone(held), updatedAt: [held.updatedAt, dated].sort()[1] };
+    }
+    if (!held || rank(entry) > rank(held)) {
+      rows.set(entry.id, { entry, revision: ++revision });
+      if (dated > entry.updatedAt) earlyWrites.add(mark);
+    }
     return structuredClone(rows.get(entry.id).entry);
   };
 
@@ -27,10 +36,10 @@ export function modelServer({ now = () => Date.now(), pageSize = 200 } = {}) {
       async putEntry(id, input) {
         const times = { createdAt: clamped(input.createdAt), updatedAt: clamped(input.updatedAt) };
         const answer = rows.get(id)?.entry.answer ?? null;
-        return write(entryOf({ ...structuredClone(input), ...times, id, answer }));
+        return write(entryOf({ ...structuredClone(input), ...times, id, answer }), input.updatedAt);
       },
       async deleteEntry(id, updatedAt) {
-        return write(entryOf({ id, deleted: true, createdAt: clamped(updatedAt) }));
+        return write(entryOf({ id, deleted: true, createdAt: clamped(updatedAt) }), updatedAt);
       },
       async journal(since) {
         const changed = [...rows.values()]

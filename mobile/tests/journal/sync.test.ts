@@ -152,6 +152,30 @@ describe('clocks', () => {
     }
   });
 
+  test.each([
+    ['nothing', 'fast'],
+    ['an edit', 'amended'],
+    ['a deletion', undefined],
+  ])('a fast phone that hears no reply sends again, after %s elsewhere', async (what, text) => {
+    const putEntry = async (id, input) => {
+      await server.api.putEntry(id, input);
+      throw new phone.Failure('timeout');
+    };
+    pass(1000, DAY_MS);
+    phone.editEntry(phone.entries()[0], { text: 'fast' });
+    await phone.syncJournal({ ...server.api, putEntry });
+    pass(1000);
+    await sync(tablet);
+    if (what === 'an edit') tablet.editEntry(tablet.entries()[0], { text });
+    if (what === 'a deletion') tablet.removeEntry(tablet.entries()[0]);
+    await sync(tablet);
+    pass(1000, DAY_MS);
+    await sync(phone);
+    expect(textsOnServer()[0]).toBe(text);
+    expect(phone.unsent()).toEqual([]);
+    expect(phone.entries()).toEqual(server.entries());
+  });
+
   test('an edit waits while the server’s clock is behind the version it edits', async () => {
     pass(-5000);
     phone.editEntry(phone.entries()[0], { text: 'edited' });

@@ -138,7 +138,7 @@ export const answers = pgTable(
     status: text().$type<'pending' | 'done' | 'support' | 'failed'>().notNull(),
     /** The day whose allowance it uses. */
     day: date().notNull(),
-    /** Which request is writing it, and when that request is taken for dead. */
+    /** Which request is writing it, and when that request is given up at the latest. */
     attempt: uuid().notNull(),
     leaseEndsAt: timestamp(zoned).notNull(),
     createdAt: timestamp(zoned).notNull(),
@@ -179,6 +179,8 @@ export const journalEntries = pgTable(
     deleted: boolean().notNull(),
     /** Of the content. Between two edits at one instant, the greater wins. */
     digest: text().notNull(),
+    /** Marks of the latest writes that were dated in the future, by which their repeats are known. */
+    earlyWrites: text().array().notNull().default([]),
     createdAt: timestamp(zoned).notNull(),
     updatedAt: timestamp(zoned).notNull(),
   },

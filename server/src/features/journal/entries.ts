@@ -1,4 +1,15 @@
-import { and, asc, eq, getTableColumns, gt, not, notExists, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  eq,
+  getTableColumns,
+  gt,
+  not,
+  notExists,
+  sql,
+  type SQL,
+  type WithSubquery,
+} from 'drizzle-orm';
 import type {
   Entry,
   EntryDeletion,
@@ -9,14 +20,15 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { answers, journalEntries as entries, users, type UserRow } from '../../db/schema';
-import { digest } from '../../digest';
+import { digest, keyedDigest } from '../../digest';
 import { Refusal } from '../../http/refusal';
 
 const PAGE_SIZE = 200;
+const EARLY_WRITES_KEPT = 100;
 const NOW_IN_MS = sql`(extract(epoch from now()) * 1000)::bigint`;
 
 type EntryRow = typeof entries.$inferSelect;
-type StoredEntry = Omit<EntryRow, 'userId' | 'digest'> & Pick<Entry, 'answer'>;
+type StoredEntry = Omit<EntryRow, 'userId' | 'digest' | 'earlyWrites'> & Pick<Entry, 'answer'>;
 
 /** The linked answer, if it is the entry's owner's and still has its text. */
 function linkedAnswer(): SQL<Entry['answer']> {
@@ -28,7 +40,12 @@ function linkedAnswer(): SQL<Entry['answer']> {
       and reflection is not null and not journal_entries.deleted)`;
 }
 
-const { userId: _userId, digest: _digest, ...ownColumns } = getTableColumns(entries);
+const {
+  userId: _userId,
+  digest: _digest,
+  earlyWrites: _earlyWrites,
+  ...ownColumns
+} = getTableColumns(entries);
 const ENTRY_COLUMNS = { ...ownColumns, answer: linkedAnswer() };
 
 function entryOf({ revision: _revision, ...row }: StoredEntry): Entry {
@@ -57,12 +74,24 @@ const selectEntry = prepared('select_entry', ['userId', 'id'], (db, value) =>
 );
 
 /**
- * Writes a version of an entry unless the stored one is newer, and returns it if it won.
- *
  * Taking the next revision locks the owner's row until the commit. One person's revisions
  * therefore commit in order, and a cursor can never pass a row that is yet to appear. Revisions keep
  * up with the clock, so that after a restore from backup they still exceed every cursor given out.
  */
+function nextRevision(db: Database, userId: SQL): WithSubquery {
+  return db.$with('turn').as(
+    db
+      .update(users)
+      .set({ journalRevision: sql`greatest(${users.journalRevision} + 1, ${NOW_IN_MS})` })
+      .where(eq(users.id, userId))
+      .returning({ revision: users.journalRevision }),
+  );
+}
+
+/** Without an owner there is no revision, and the foreign key refuses the row. */
+const revision = sql`coalesce((select journal_revision from turn), 0)`;
+
+/** Writes a version of an entry, unless the stored one is newer or this is a repeat. */
 const writeIfNewer = prepared(
   'write_entry',
   [
@@ -78,19 +107,12 @@ const writeIfNewer = prepared(
     'digest',
     'createdAt',
     'updatedAt',
+    'earlyWrites',
+    'mark',
   ],
-  (db, { userId, id, ...version }) => {
-    const turn = db.$with('turn').as(
-      db
-        .update(users)
-        .set({ journalRevision: sql`greatest(${users.journalRevision} + 1, ${NOW_IN_MS})` })
-        .where(eq(users.id, userId))
-        .returning({ revision: users.journalRevision }),
-    );
-    // Without an owner there is no revision, and the foreign key refuses the row.
-    const revision = sql`coalesce((select journal_revision from turn), 0)`;
-    return db
-      .with(turn)
+  (db, { userId, id, mark, ...version }) =>
+    db
+      .with(nextRevision(db, userId))
       .insert(entries)
       .values({ userId, id, revision, ...version })
       .onConflictDoUpdate({
@@ -98,14 +120,34 @@ const writeIfNewer = prepared(
         set: {
           ...version,
           revision,
+          earlyWrites: sql`(excluded.early_writes || ${entries.earlyWrites})[:${EARLY_WRITES_KEPT}]`,
           // A tombstone remembers its answer, so that a repeated deletion can finish erasing it.
           answerId: sql`case when excluded.deleted then coalesce(${entries.answerId}, excluded.answer_id) else excluded.answer_id end`,
         },
         setWhere: sql`(excluded.updated_at, excluded.deleted, excluded.digest collate "C")
-          > (${entries.updatedAt}, ${entries.deleted}, ${entries.digest})`,
+          > (${entries.updatedAt}, ${entries.deleted}, ${entries.digest})
+          and ${mark} <> all(${entries.earlyWrites})`,
       })
-      .returning(ENTRY_COLUMNS);
-  },
+      .returning(ENTRY_COLUMNS),
+);
+
+/** If an entry has already had this write, has the next sync hand it out again. */
+const reissueIfRepeat = prepared(
+  'reissue_entry',
+  ['userId', 'id', 'mark'],
+  (db, { userId, id, mark }) =>
+    db
+      .with(nextRevision(db, userId))
+      .update(entries)
+      .set({ revision })
+      .where(
+        and(
+          eq(entries.userId, userId),
+          eq(entries.id, id),
+          sql`${mark} = any(${entries.earlyWrites})`,
+        ),
+      )
+      .returning(ENTRY_COLUMNS),
 );
 
 /** A phone's clock may be far off. A time in the future would outrank every later edit. */
@@ -114,14 +156,29 @@ function clamped(moment: string | undefined, now: Date): Date {
   return new Date(Math.max(0, Math.min(time, now.getTime())));
 }
 
+/** `dated` is the time that the phone gave, of which the version has the clamped form. */
 async function lastWrite(
-  db: Database,
-  version: Omit<EntryRow, 'revision' | 'digest'>,
+  { db, settings }: Context,
+  version: Omit<EntryRow, 'revision' | 'digest' | 'earlyWrites'>,
+  dated: string | undefined,
 ): Promise<StoredEntry> {
-  const { kind, answerId, passageId, text, mood, tags } = version;
-  const content = JSON.stringify([kind, answerId, passageId, text, mood, tags]);
-  const [written] = await writeIfNewer(db, { ...version, digest: digest(content) });
-  const winner = written ?? (await selectEntry(db, version))[0];
+  const { kind, answerId, passageId, text, mood, tags, deleted } = version;
+  const content = digest(JSON.stringify([kind, answerId, passageId, text, mood, tags]));
+  const claimed = dated ? new Date(dated) : version.updatedAt;
+  // A clamped write would be dated later each time it was sent, so it leaves a mark.
+  const mark = keyedDigest(settings.SECRET, 'write', `${+claimed} ${deleted}`, content).slice(
+    0,
+    12,
+  );
+  const earlyWrites = claimed > version.updatedAt ? [mark] : [];
+  const write = { ...version, digest: content, mark, earlyWrites };
+  const [written] = await writeIfNewer(db, write);
+  if (written) return written;
+
+  const [held] = await reissueIfRepeat(db, write);
+  // An earlier date would tell the phone that its write has yet to count, and it would send it for ever.
+  if (held) return { ...held, updatedAt: held.updatedAt > claimed ? held.updatedAt : claimed };
+  const [winner] = await selectEntry(db, version);
   if (!winner) throw new Refusal('not_found');
   return winner;
 }
@@ -137,7 +194,9 @@ export async function saveEntry(
     createdAt: clamped(input.createdAt, now),
     updatedAt: clamped(input.updatedAt, now),
   };
-  return entryOf(await lastWrite(context.db, { ...input, ...times, userId, id, deleted: false }));
+  return entryOf(
+    await lastWrite(context, { ...input, ...times, userId, id, deleted: false }, input.updatedAt),
+  );
 }
 
 /** Leaves the answer's place in the quota. An answer that another entry still shows is kept. */
@@ -168,19 +227,23 @@ export async function deleteEntry(
   deletion: EntryDeletion,
 ): Promise<Entry> {
   const updatedAt = clamped(deletion.updatedAt, context.now());
-  const winner = await lastWrite(context.db, {
-    userId,
-    id,
-    kind: 'note',
-    answerId: deletion.answerId ?? null,
-    passageId: null,
-    text: '',
-    mood: null,
-    tags: [],
-    deleted: true,
-    createdAt: updatedAt,
-    updatedAt,
-  });
+  const winner = await lastWrite(
+    context,
+    {
+      userId,
+      id,
+      kind: 'note',
+      answerId: deletion.answerId ?? null,
+      passageId: null,
+      text: '',
+      mood: null,
+      tags: [],
+      deleted: true,
+      createdAt: updatedAt,
+      updatedAt,
+    },
+    deletion.updatedAt,
+  );
   if (winner.deleted && winner.answerId) await eraseAnswer(context.db, userId, winner.answerId);
   return entryOf(winner);
 }

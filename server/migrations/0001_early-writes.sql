@@ -1,0 +1,1 @@
+ALTER TABLE "journal_entries" ADD COLUMN "early_writes" text[] DEFAULT '{}' NOT NULL;
