@@ -1,12 +1,11 @@
-import type { Database } from './db/database';
+import type { Connections } from './db/database';
 import type { Mailer } from './mailer';
 import type { Sage } from './sage/sage';
 import type { ServerSettings } from './settings';
 
 /** Everything outside the process that a route can touch. Tests replace any part of it. */
-export interface Context {
+export interface Context extends Connections {
   settings: ServerSettings;
-  db: Database;
   now: () => Date;
   mailer: Mailer;
   sage: Sage;

@@ -14,7 +14,7 @@ const SWEEP_EVERY_MS = 10 * MINUTE_MS;
 
 /**
  * The crisis phrases compile over their first two uses in each script, which holds up the whole
- * process for a second or more. That must be over before any request or lease is waiting.
+ * process for a second or more. That must be over before any request is waiting.
  */
 function compileCrisisPhrases(): void {
   for (const text of ['a', 'a 가 あ 一 ก क']) [text, text].forEach(signalsCrisis);
@@ -46,6 +46,7 @@ export async function startServer(
   const context: Context = {
     settings,
     db: database.db,
+    lasting: database.lasting,
     now: () => new Date(),
     mailer: createMailer(settings, say),
     sage,

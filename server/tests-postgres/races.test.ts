@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openPostgres } from '../src/db/database';
@@ -7,6 +8,13 @@ import { MIGRATIONS_DIR } from '../src/paths';
 import { tally, times, type Client } from '../tests/support/client';
 import { createDatabase, query } from '../tests/support/test-database';
 import { deploy, PATIENCE } from './support/deployment';
+
+async function connect(url: string): Promise<pg.Client> {
+  const client = new pg.Client(url);
+  onTestFinished(() => client.end());
+  await client.connect();
+  return client;
+}
 
 test('two processes that start together share one answer, five posts and one warmth', async () => {
   const { serve, signIn, model } = await deploy();
@@ -35,6 +43,44 @@ test('two processes that start together share one answer, five posts and one war
   expect(model.calls).toBe(6);
 });
 
+test('a process that gets no time for a while keeps the answer that it is writing', async () => {
+  const { serve, signIn, model } = await deploy();
+  const [starved, other] = await Promise.all([serve(), serve()]);
+  const ana = await signIn(starved);
+  model.behaviour = 'hang';
+  const answer = ana.ask();
+  await vi.waitUntil(() => model.calls === 1, PATIENCE);
+  void starved.signal('SIGSTOP');
+  model.recover();
+  await sleep(7000);
+  const second = await other.as(ana.token).ask();
+  void starved.signal('SIGCONT');
+
+  expect([(await answer).status, second.status]).toEqual([200, 402]);
+});
+
+test('a slow database loses no finished answer, and twenty submits hold up nobody else', async () => {
+  const { serve, signIn, model, env } = await deploy();
+  const server = await serve();
+  const [ana, ben] = [await signIn(server), await signIn(server)];
+  model.behaviour = 'hang';
+  const answer = ana.ask();
+  await vi.waitUntil(() => model.calls === 1, PATIENCE);
+  const blocker = await connect(env.DATABASE_URL);
+  await blocker.query('begin; select from users for update');
+  model.recover();
+  // The finished answer waits for longer than a query may take, and the submits for less.
+  await sleep(4000);
+  const submits = times(20, () => ana.ask());
+  await sleep(1000);
+  const bystander = ben.call('GET', '/me');
+  await sleep(6500);
+  await blocker.query('commit');
+
+  expect([(await answer).status, (await bystander).status]).toEqual([200, 200]);
+  expect(tally(await submits)).toEqual({ 402: 20 });
+});
+
 test('migrations that start at the same instant are applied once', async () => {
   const url = await createDatabase(process.env.TEST_DATABASE_URL ?? '');
   await times(6, async () => (await openPostgres(url)).close());
@@ -48,9 +94,7 @@ test('a journal cursor does not pass a write that commits late', async () => {
   const ana = await signIn(await serve());
   const [slow, quick] = [randomUUID(), randomUUID()];
   await ana.save(slow);
-  const blocker = new pg.Client(env.DATABASE_URL);
-  onTestFinished(() => blocker.end());
-  await blocker.connect();
+  const blocker = await connect(env.DATABASE_URL);
   const waiting = (count: number): Promise<unknown> =>
     vi.waitUntil(async () => {
       const blocked = `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`;

@@ -4,7 +4,7 @@ import { loadPassages } from '@daily-wisdom/core/passages';
 import { quoteOf } from '@daily-wisdom/core/quote';
 import { SUPPORT_TEXT } from '@daily-wisdom/core/support';
 import { answers } from '../src/db/schema';
-import { DAY_MS, HOUR_MS } from '../src/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/durations';
 import { tally, times, WORRY, type Client } from './support/client';
 import { testApps, type TestApp } from './support/test-app';
 
@@ -94,7 +94,21 @@ describe('an answer', () => {
     expect((await ana.ask(request)).status).toBe(200);
   });
 
-  test('whose writer stalls gives up its quota, and cannot land later as an extra', async () => {
+  test('whose server is too busy to do anything for a while keeps its quota', async () => {
+    const world = start();
+    const elsewhere = start();
+    const ana = await world.signIn();
+    const release = world.sage.holdNext();
+    const slow = ana.ask();
+    await vi.waitUntil(() => world.sage.worries.length === 1, 30_000);
+    elsewhere.pass(MINUTE_MS);
+
+    expect((await elsewhere.as(ana.token).ask()).status).toBe(402);
+    release();
+    expect((await slow).body.kind).toBe('reflection');
+  });
+
+  test('whose writer stalls for good gives up its quota, and cannot land later as an extra', async () => {
     const world = start();
     const elsewhere = start();
     const ana = await world.signIn();

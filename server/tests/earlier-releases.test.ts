@@ -10,9 +10,9 @@ const dumps = (await readdir(FIXTURES)).filter((name) => /^database-.*\.sql$/.te
 
 test.each(dumps)('%s opens, says what it said then, and takes new writes', async (name) => {
   const { token, replies } = JSON.parse(await read(name.replace(/sql$/, 'json')));
-  const { db, close } = await openTestDatabase(await read(name));
+  const { close, ...connections } = await openTestDatabase(await read(name));
   onTestFinished(close);
-  const writer = new TestApp(db, {}).as(token);
+  const writer = new TestApp(connections, {}).as(token);
 
   for (const [path, body] of Object.entries(replies)) {
     expect(await writer.call('GET', path)).toMatchObject({ status: 200, body });

@@ -38,8 +38,8 @@ async function use(world: TestApp): Promise<{ token?: string; replies: object }>
 
 const cluster = await startCluster();
 try {
-  const { db, close } = await openPostgres(cluster.url);
-  const seen = await use(new TestApp(db, {})).finally(close);
+  const { close, ...connections } = await openPostgres(cluster.url);
+  const seen = await use(new TestApp(connections, {})).finally(close);
   const dump = await promisify(execFile)(await postgresProgram('pg_dump'), [
     '--inserts',
     '--no-owner',

@@ -5,7 +5,7 @@ import { afterAll, afterEach, beforeAll } from 'vitest';
 import type { FirstSettings, Session } from '@daily-wisdom/core/contracts/auth';
 import { buildApp } from '../../src/app';
 import type { Context } from '../../src/context';
-import type { Database, OpenDatabase } from '../../src/db/database';
+import type { Connections, OpenDatabase } from '../../src/db/database';
 import { readSettings } from '../../src/settings';
 import { Client, type Transport } from './client';
 import { ScriptedSage } from './scripted-sage';
@@ -30,10 +30,11 @@ export class TestApp {
   readonly app: FastifyInstance;
   readonly guest: Client;
 
-  constructor(db: Database, { env, demo = true, webDir, context }: TestAppOptions) {
+  constructor({ db, lasting }: Connections, { env, demo = true, webDir, context }: TestAppOptions) {
     this.context = {
       settings: readSettings({ RATE_LIMIT_PER_MINUTE: '1000000', LOG_LEVEL: 'info', ...env }, demo),
       db,
+      lasting,
       now: () => this.now,
       mailer: { sendCode: async (email, code) => void this.codes.set(email, code) },
       sage: this.sage,
@@ -110,7 +111,7 @@ export function testApps(): (options?: TestAppOptions) => TestApp {
   });
   afterAll(() => database.close());
   return (options = {}) => {
-    const world = new TestApp(database.db, options);
+    const world = new TestApp(database, options);
     started.push(world);
     return world;
   };

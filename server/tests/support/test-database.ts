@@ -39,9 +39,9 @@ export async function openTestDatabase(dump = ''): Promise<OpenDatabase> {
   }
   const url = await createDatabase(cluster);
   await query(url, dump);
-  const { db, close } = await openPostgres(url);
+  const { close, ...connections } = await openPostgres(url);
   return {
-    db,
+    ...connections,
     async close() {
       await close();
       await query(cluster, `drop database ${new URL(url).pathname.slice(1)} with (force)`);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Answer, AnswerRequest } from '@daily-wisdom/core/contracts/answers';
 import { writtenTextSchema } from '@daily-wisdom/core/contracts/fields';
 import { WORRY_LENGTH } from '@daily-wisdom/core/limits';
@@ -5,10 +6,11 @@ import { loadPassages, passageText } from '@daily-wisdom/core/passages';
 import { splitQuote } from '@daily-wisdom/core/quote';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/schema';
+import { attending } from '../../db/turns';
 import { Refusal } from '../../http/refusal';
 import type { Counsel } from '../../sage/sage';
 import { dateIn } from '../account/calendar';
-import { holding, reserve, settle, type Reservation } from './reservation';
+import { reserve, settle, type Reservation } from './reservation';
 import { needsSupportFirst } from './screening';
 import { answerOf, awaitAnswer, supportAnswer } from './stored-answers';
 
@@ -39,13 +41,11 @@ async function generate(
   reservation: Reservation,
 ): Promise<Answer> {
   const { id, ...worry } = request;
-  const counsel = await holding(context, reservation, () =>
-    context.sage.counsel({
-      ...worry,
-      dateKey: dateIn(user.timezone, context.now()),
-      recentPassageIds: reservation.recentPassageIds,
-    }),
-  );
+  const counsel = await context.sage.counsel({
+    ...worry,
+    dateKey: dateIn(user.timezone, context.now()),
+    recentPassageIds: reservation.recentPassageIds,
+  });
   const answer = answerOf(await settle(context, reservation, outcomeOf(counsel, request)));
   if (counsel.kind === 'support') return supportAnswer(id, request.language);
   if (answer) return answer;
@@ -57,9 +57,13 @@ async function generateOnce(
   user: UserRow,
   request: AnswerRequest,
 ): Promise<Answer> {
-  const reservation = await reserve(context, user.id, request.id);
-  if (reservation instanceof Refusal) throw reservation;
-  if (reservation !== 'taken') return generate(context, user, request, reservation);
+  const attempt = randomUUID();
+  const written = await attending(context.lasting, attempt, async () => {
+    const reservation = await reserve(context, { userId: user.id, id: request.id, attempt });
+    if (reservation instanceof Refusal) throw reservation;
+    return reservation === 'taken' ? null : generate(context, user, request, reservation);
+  });
+  if (written) return written;
 
   const row = await awaitAnswer(context, user.id, request.id);
   if (row?.status === 'pending') return generateOnce(context, user, request);

@@ -1,46 +1,63 @@
-import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { answers, users, type AnswerRow } from '../../db/schema';
-import { after } from '../../durations';
+import { inLine, isAttended } from '../../db/turns';
+import { after, MINUTE_MS } from '../../durations';
 import type { Refusal } from '../../http/refusal';
 import { loadMember, lockUser } from '../account/account';
 import { countedDay } from '../account/calendar';
 import { quotaOf, quotaRefusal } from '../account/quota';
 
-/**
- * A pending row holds one answer of the quota for as long as its lease is renewed. When a server
- * dies in mid-answer, the renewals stop and the quota is free again within this time.
- */
-const LEASE_MS = 6000;
-const RENEW_EVERY_MS = 1500;
+/** Past the time limit by this much, an attempt is given up though its process seems to be there. */
+const PATIENCE_MS = MINUTE_MS;
+const SETTLE_TRIES = 3;
 const RECENT_ANSWERS = 10;
 
-export interface Reservation {
+interface Attempt {
   userId: string;
   id: string;
   attempt: string;
+}
+
+export interface Reservation extends Attempt {
   usesFreeAnswer: boolean;
   recentPassageIds: string[];
 }
 
-function heldBy({ userId, id, attempt }: Reservation): SQL | undefined {
-  return and(
-    eq(answers.userId, userId),
-    eq(answers.id, id),
-    eq(answers.attempt, attempt),
-    eq(answers.status, 'pending'),
-  );
+/**
+ * A pending row holds one answer of the quota while a process attends to its attempt. The lease is
+ * for a machine that vanishes without closing its connection.
+ */
+export function isBeingWritten(now: Date): SQL<boolean> {
+  return sql`(${answers.status} = 'pending' and ${answers.leaseEndsAt} > ${now} and ${isAttended(answers.attempt)})`;
+}
+
+/** A transaction that has a member's quota to itself. */
+function withQuota<T>(
+  db: Database,
+  userId: string,
+  work: (transaction: Database) => Promise<T>,
+): Promise<T> {
+  return db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    return work(transaction);
+  });
 }
 
 /** Reserves one answer of the quota, unless another request has this id in hand or finished it. */
 export function reserve(
   context: Context,
-  userId: string,
-  id: string,
+  attempt: Attempt,
 ): Promise<Reservation | Refusal | 'taken'> {
-  return context.db.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
+  return inLine(attempt.userId, () => claimQuota(context, attempt));
+}
+
+function claimQuota(
+  context: Context,
+  { userId, id, attempt }: Attempt,
+): ReturnType<typeof reserve> {
+  return withQuota(context.db, userId, async (transaction) => {
     const member = await loadMember(transaction, userId);
     const now = context.now();
     const own = eq(answers.userId, userId);
@@ -48,7 +65,7 @@ export function reserve(
     await transaction
       .update(answers)
       .set({ status: 'failed' })
-      .where(and(pending, lte(answers.leaseEndsAt, now)));
+      .where(and(pending, not(isBeingWritten(now))));
 
     const [earlier] = await transaction
       .select({ status: answers.status })
@@ -63,8 +80,8 @@ export function reserve(
     const claim = {
       status: 'pending' as const,
       day: countedDay(member.user, now),
-      attempt: randomUUID(),
-      leaseEndsAt: after(now, LEASE_MS),
+      attempt,
+      leaseEndsAt: after(now, context.sage.status().timeLimitMs + PATIENCE_MS),
       createdAt: now,
     };
     await transaction
@@ -80,49 +97,39 @@ export function reserve(
     return {
       userId,
       id,
-      attempt: claim.attempt,
+      attempt,
       usesFreeAnswer: quota.kind === 'free',
       recentPassageIds: recent.flatMap(({ passageId }) => passageId ?? []),
     };
   });
 }
 
-/** Keeps a reservation alive while `work` runs. */
-export async function holding<T>(
-  { db, now }: Context,
-  reservation: Reservation,
-  work: () => Promise<T>,
-): Promise<T> {
-  const renewal = setInterval(() => {
-    db.update(answers)
-      .set({ leaseEndsAt: after(now(), LEASE_MS) })
-      .where(heldBy(reservation))
-      // The next renewal may get through; if none does, `settle` reports it.
-      .catch(() => undefined);
-  }, RENEW_EVERY_MS);
-  try {
-    return await work();
-  } finally {
-    clearInterval(renewal);
-  }
-}
-
-/** Records how the attempt ended. Undefined if its lease ran out and the quota went elsewhere. */
-export function settle(
-  { db }: Context,
+/**
+ * Records how the attempt ended. Undefined if it was given up and the quota went elsewhere. An
+ * answer is costly to write, so a database that is slow to take it is asked again.
+ */
+export async function settle(
+  context: Context,
   reservation: Reservation,
   outcome: Partial<AnswerRow> & Pick<AnswerRow, 'status'>,
+  triesLeft = SETTLE_TRIES,
 ): Promise<AnswerRow | undefined> {
-  return db.transaction(async (transaction) => {
-    await lockUser(transaction, reservation.userId);
-    const [row] = await transaction
-      .update(answers)
-      .set(outcome)
-      .where(heldBy(reservation))
-      .returning();
-    if (row?.status === 'done' && reservation.usesFreeAnswer) {
-      await transaction.update(users).set({ freeAnswerUsed: true }).where(eq(users.id, row.userId));
-    }
-    return row;
-  });
+  const { userId, id, attempt } = reservation;
+  const own = and(eq(answers.userId, userId), eq(answers.id, id), eq(answers.attempt, attempt));
+  try {
+    return await withQuota(context.db, userId, async (transaction) => {
+      const [row] = await transaction
+        .update(answers)
+        .set(outcome)
+        .where(and(own, ne(answers.status, 'failed')))
+        .returning();
+      if (row?.status === 'done' && reservation.usesFreeAnswer) {
+        await transaction.update(users).set({ freeAnswerUsed: true }).where(eq(users.id, userId));
+      }
+      return row;
+    });
+  } catch (error) {
+    if (triesLeft === 1) throw error;
+    return settle(context, reservation, outcome, triesLeft - 1);
+  }
 }

@@ -8,6 +8,7 @@ import { batched } from '../../db/batched';
 import { prepared } from '../../db/prepared';
 import { answers, type AnswerRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
+import { isBeingWritten } from './reservation';
 
 const POLL_MS = 250;
 
@@ -34,11 +35,14 @@ export async function awaitAnswer(
   userId: string,
   id: string,
 ): Promise<AnswerRow | undefined> {
-  for (;;) {
-    const row = (await selectAnswer(context.db, { userId, id })).answer ?? undefined;
-    if (row?.status !== 'pending' || row.leaseEndsAt <= context.now()) return row;
-    await sleep(POLL_MS);
-  }
+  const { db, now } = context;
+  const read = async (): Promise<AnswerRow | undefined> =>
+    (await selectAnswer(db, { userId, id })).answer ?? undefined;
+  const row = await read();
+  if (row?.status !== 'pending') return row;
+  const own = and(eq(answers.userId, userId), eq(answers.id, id));
+  while (await db.$count(answers, and(own, isBeingWritten(now())))) await sleep(POLL_MS);
+  return read();
 }
 
 export function supportAnswer(id: string, language: Language): Answer {
