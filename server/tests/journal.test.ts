@@ -136,6 +136,7 @@ describe('a fast phone that repeats a write after a lost reply', () => {
     ['an edit', 'fast', NEXT_YEAR],
     ['an edit whose time has come since', 'fast', SOON],
     ['a deletion', null, NEXT_YEAR],
+    ['an edit at the end of time', 'fast', '9999-12-31T23:59:59-23:59'],
   ])('does not undo what was written in between: %s', async (_name, text, updatedAt) => {
     const world = start();
     const ana = await world.signIn();

@@ -41,10 +41,11 @@ export function addGate(api: Api, context: Context): void {
     const tokenDigest = tokenDigestOf(request);
     const found = await announce(context.db, {
       // A socket that has already closed has no address.
-      clientDigest: keyedDigest(settings.SECRET, rate, normalizeIP(request.ip ?? '')),
-      tokenDigest,
+      client: keyedDigest(settings.SECRET, rate, normalizeIP(request.ip ?? '')),
+      token: tokenDigest,
       now,
     });
+    if (!found) throw new Error('A request was not counted');
     const limit = settings.RATE_LIMIT_PER_MINUTE ?? RATES[rate === 'none' ? 'general' : rate];
     if (found.count > limit) {
       reply.header('retry-after', Math.ceil((found.windowEndsAt.getTime() - now.getTime()) / 1000));

@@ -1,4 +1,5 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
+import { causeOf } from '../cause';
 
 /** One line a request, naming the route's pattern: never the URL, the client or a body. */
 export class RouteLog extends LogController {
@@ -16,7 +17,7 @@ export class RouteLog extends LogController {
  * logger falls back on the error's.
  */
 export function describeError(error: Error): { type: string; message: string; stack: string } {
-  const cause: NodeJS.ErrnoException = error.cause instanceof Error ? error.cause : error;
+  const cause = causeOf(error);
   const stack = error.stack ?? '';
   const start = stack.indexOf(error.message);
   return {

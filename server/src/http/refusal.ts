@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { REASONS, type Reason, type RefusalBody } from '@daily-wisdom/core/contracts/refusal';
+import { causeOf } from '../cause';
 
 const STATUS: Record<Reason, number> = {
   invalid_request: 400,
@@ -47,7 +48,7 @@ function refusalFor(error: FastifyError): Refusal | null {
     const reason = REASONS.find((known) => known === issue.message) ?? 'invalid_request';
     return new Refusal(reason, { field: issue.instancePath.split('/')[1] || undefined });
   }
-  const cause: NodeJS.ErrnoException = error.cause instanceof Error ? error.cause : error;
+  const cause = causeOf(error);
   // The account or message was deleted while this request was on its way.
   if (cause.code === FOREIGN_KEY_VIOLATION) return new Refusal('not_found');
   const isOutage = cause.code ? OUTAGE_CODE.test(cause.code) : OUTAGE_MESSAGE.test(cause.message);

@@ -1,8 +1,8 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Account } from '@daily-wisdom/core/contracts/account';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { prepared, type Preparable } from '../../db/prepared';
+import { prepared } from '../../db/prepared';
 import { entitlements, users, type EntitlementRow, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { currentEntitlement } from './entitlement';
@@ -13,17 +13,12 @@ export interface Member {
   entitlement: EntitlementRow | null;
 }
 
-/** Selects a member, from the database or after the steps of a `with`. */
-export function memberQuery(db: Pick<Database, 'select'>, userId: SQL): Preparable<Member[]> {
-  return db
+const selectMember = prepared('select_member', ['userId'], (db, { userId }) =>
+  db
     .select({ user: users, entitlement: entitlements })
     .from(users)
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
-    .where(eq(users.id, userId));
-}
-
-const selectMember = prepared('select_member', ['userId'], (db, { userId }) =>
-  memberQuery(db, userId),
+    .where(eq(users.id, userId)),
 );
 
 /** A member as they are now, for use after a change. */

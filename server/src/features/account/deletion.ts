@@ -1,33 +1,37 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { plazaMessages, signInCodes, users, type UserRow } from '../../db/schema';
+import { batched, place } from '../../db/batched';
+import type { UserRow } from '../../db/schema';
 import { authorHashOf } from '../plaza/author-hash';
 import { emailDigestOf } from '../sign-in/codes';
 
 /** Foreign keys take with the user every row that holds their id. The rest are found by digest. */
-const erase = prepared('erase_account', ['id', 'authorHash', 'emailDigest'], (db, value) =>
-  db
-    .with(
-      db
-        .$with('posts')
-        .as(db.delete(plazaMessages).where(eq(plazaMessages.authorHash, value.authorHash))),
-      db
-        .$with('codes')
-        .as(db.delete(signInCodes).where(eq(signInCodes.emailDigest, value.emailDigest))),
-    )
-    .delete(users)
-    .where(eq(users.id, value.id))
-    .returning({ postDay: users.postDay }),
-);
+const erase = batched({
+  name: 'erase_account',
+  fields: { userId: 'uuid', authorHash: 'text', emailDigest: 'text' },
+  locks: 'userId',
+  query: (after) =>
+    after({
+      posts: sql`delete from plaza_messages using asked where plaza_messages.author_hash = asked.author_hash`,
+      codes: sql`delete from sign_in_codes using asked where sign_in_codes.email_digest = asked.email_digest`,
+      erased: sql`delete from users using asked where id = user_id returning place, post_day, posts_on_day`,
+    })
+      .select({
+        place,
+        postDay: sql<string | null>`post_day::text`,
+        postsOnDay: sql<number>`posts_on_day`,
+      })
+      .from(sql`erased as asked`),
+});
 
 export async function deleteAccount({ db, settings }: Context, user: UserRow): Promise<void> {
   const traces = {
-    id: user.id,
+    userId: user.id,
     authorHash: authorHashOf(settings, user.id),
     emailDigest: emailDigestOf(settings, user.email ?? ''),
   };
-  const [deleted] = await erase(db, traces);
+  const last = await erase(db, traces);
   // A post that landed while the statement waited for the user's row was not seen by it.
-  if (deleted?.postDay) await erase(db, traces);
+  if (last?.postDay !== user.postDay || last.postsOnDay !== user.postsOnDay)
+    await erase(db, traces);
 }

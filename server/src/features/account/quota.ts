@@ -1,34 +1,29 @@
 import { sql } from 'drizzle-orm';
 import type { Quota } from '@daily-wisdom/core/contracts/account';
 import { ANSWERS_PER_DAY, ANSWERS_PER_MONTH } from '@daily-wisdom/core/limits';
-import { batched } from '../../db/batched';
+import { batched, place } from '../../db/batched';
 import type { Database } from '../../db/database';
-import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/refusal';
 import type { Member } from './account';
 import { countedDay, endOfDay, lastOfMonth } from './calendar';
 import { hasPremium } from './entitlement';
 
-const countEach = prepared('count_done', ['userIds', 'days'], (db, { userIds, days }) =>
-  db
-    .select({ onDay: sql<number>`on_day`, inMonth: sql<number>`in_month` })
-    .from(
-      sql`
-      unnest((select ${userIds}::uuid[]), (select ${days}::date[])) with ordinality as asked (member, today, place),
-      lateral (
-        select count(*) filter (where day = today)::int as on_day, count(*)::int as in_month
-        from answers
-        where user_id = member and status = 'done'
-          and day >= date_trunc('month', today::timestamp)::date
-          and day < (date_trunc('month', today::timestamp) + interval '1 month')::date
-      ) done`,
-    )
-    .orderBy(sql`place`),
-);
-
-const countDone = batched((db, asked: readonly { userId: string; day: string }[]) =>
-  countEach(db, { userIds: asked.map(({ userId }) => userId), days: asked.map(({ day }) => day) }),
-);
+const countDone = batched({
+  name: 'count_done',
+  fields: { member: 'uuid', today: 'date' },
+  query: (after) =>
+    after()
+      .select({ place, onDay: sql<number>`on_day`, inMonth: sql<number>`in_month` })
+      .from(
+        sql`asked, lateral (
+          select count(*) filter (where day = today)::int as on_day, count(*)::int as in_month
+          from answers
+          where user_id = member and status = 'done'
+            and day >= date_trunc('month', today::timestamp)::date
+            and day < (date_trunc('month', today::timestamp) + interval '1 month')::date
+        ) done`,
+      ),
+});
 
 /** What a member has left. Only finished answers count. */
 export async function quotaOf(db: Database, member: Member, now: Date): Promise<Quota> {
@@ -36,7 +31,8 @@ export async function quotaOf(db: Database, member: Member, now: Date): Promise<
   if (!hasPremium(entitlement, now)) return { kind: 'free', left: user.freeAnswerUsed ? 0 : 1 };
 
   const day = countedDay(user, now);
-  const done = await countDone(db, { userId: user.id, day });
+  const done = await countDone(db, { member: user.id, today: day });
+  if (!done) throw new Error('A count returned no row');
   return {
     kind: 'premium',
     day: {

@@ -1,68 +1,91 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Settings, User } from '@daily-wisdom/core/contracts/account';
 import type { FirstSettings } from '@daily-wisdom/core/contracts/auth';
 import { GUIDE_IDS } from '@daily-wisdom/core/guides';
 import { DEFAULT_REMINDER_TIME } from '@daily-wisdom/core/limits';
 import type { Context } from '../../context';
+import { batched, place, type Call } from '../../db/batched';
 import type { Database } from '../../db/database';
-import { prepared } from '../../db/prepared';
 import { users, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { isKnownZone, movedTo } from './calendar';
 
-const upsertUser = prepared(
-  'upsert_user',
-  ['email', 'language', 'guideId', 'timezone', 'createdAt'],
-  (db, value) =>
-    db
-      .insert(users)
-      .values({ ...value, reminderTime: DEFAULT_REMINDER_TIME })
-      // Changes nothing, but returns the existing row even to the loser of a race.
-      .onConflictDoUpdate({ target: users.email, set: { role: sql`${users.role}` } })
-      .returning({ id: users.id }),
-);
+export const NEWCOMER_FIELDS = {
+  email: 'text',
+  language: 'text',
+  guideId: 'text',
+  timezone: 'text',
+  now: 'timestamptz',
+};
+
+/** What an account starts with, if it turns out to be new. */
+export function newcomer(
+  email: string | null,
+  { language = 'en', guideId = GUIDE_IDS[0], timezone = 'UTC' }: FirstSettings,
+  now: Date,
+): Call<keyof typeof NEWCOMER_FIELDS> {
+  // A zone that this server has not heard of must not keep anyone from signing in.
+  return { email, language, guideId, timezone: isKnownZone(timezone) ? timezone : 'UTC', now };
+}
+
+/** The update changes nothing, but returns the existing row even to the loser of a race. */
+export function upsertUsers(newcomers: SQL): SQL {
+  return sql`
+    insert into users (email, language, guide_id, timezone, created_at, reminder_time)
+    select email, language, guide_id, timezone, now, ${DEFAULT_REMINDER_TIME} from ${newcomers}
+    on conflict (email) do update set role = users.role returning *`;
+}
+
+const upsertUser = batched({
+  name: 'upsert_user',
+  fields: NEWCOMER_FIELDS,
+  locks: 'email',
+  query: (after) =>
+    after({ found: upsertUsers(sql`asked`) })
+      .select({ place, id: sql<string>`id` })
+      .from(sql`asked join found on found.email is not distinct from asked.email`),
+});
 
 /** The id of the account with this verified address. Without one, or with null, a new account's. */
 export async function findOrCreateUser(
   db: Database,
   email: string | null,
-  { language = 'en', guideId = GUIDE_IDS[0], timezone = 'UTC' }: FirstSettings,
+  firstSettings: FirstSettings,
   now: Date,
 ): Promise<string> {
-  const [user] = await upsertUser(db, {
-    email,
-    language,
-    guideId,
-    // A zone that this server has not heard of must not keep anyone from signing in.
-    timezone: isKnownZone(timezone) ? timezone : 'UTC',
-    createdAt: now,
-  });
+  const user = await upsertUser(db, newcomer(email, firstSettings, now));
   if (!user) throw new Error('An upsert returned no row');
   return user.id;
 }
 
-const KEEP_ALL = {
-  language: null,
-  guideId: null,
-  reminderOn: null,
-  reminderTime: null,
-  timezone: null,
-  heldDay: null,
-  heldUntil: null,
+const CHANGEABLE = {
+  language: 'text',
+  guideId: 'text',
+  reminderOn: 'boolean',
+  reminderTime: 'text',
+  timezone: 'text',
+  heldDay: 'date',
+  heldUntil: 'timestamptz',
 };
-const CHANGEABLE = Object.keys(KEEP_ALL) as (keyof typeof KEEP_ALL)[];
 
-const updateUser = prepared('update_user', ['id', ...CHANGEABLE], (db, value) =>
-  db
-    .update(users)
-    .set(
-      Object.fromEntries(
-        CHANGEABLE.map((name) => [name, sql`coalesce(${value[name]}, ${users[name]})`]),
-      ),
-    )
-    .where(eq(users.id, value.id))
-    .returning(),
-);
+/** A field that a call leaves out keeps its value. */
+const updateUser = batched<string, { place: number; user: UserRow }>({
+  name: 'update_user',
+  fields: { userId: 'uuid', ...CHANGEABLE },
+  locks: 'userId',
+  query(after) {
+    const changes = Object.keys(CHANGEABLE)
+      .map(toSnakeCase)
+      .map((column) => `${column} = coalesce(asked.${column}, users.${column})`);
+    return after({
+      users: sql`update users set ${sql.raw(changes.join())} from asked where id = user_id returning users.*`,
+    })
+      .select({ place, user: users })
+      .from(sql`asked`)
+      .innerJoin(users, eq(users.id, sql`user_id`));
+  },
+});
 
 export async function changeSettings(
   context: Context,
@@ -71,14 +94,9 @@ export async function changeSettings(
 ): Promise<UserRow> {
   if (!isKnownZone(timezone)) throw new Refusal('invalid_request', { field: 'timezone' });
   const calendar = timezone === user.timezone ? {} : movedTo(timezone, user, context.now());
-  const [changed] = await updateUser(context.db, {
-    id: user.id,
-    ...KEEP_ALL,
-    ...others,
-    ...calendar,
-  });
+  const changed = await updateUser(context.db, { userId: user.id, ...others, ...calendar });
   if (!changed) throw new Refusal('unauthorized');
-  return changed;
+  return changed.user;
 }
 
 /** False when no account has the address. */

@@ -4,27 +4,25 @@ import { reflectionSchema, type Answer } from '@daily-wisdom/core/contracts/answ
 import type { Language } from '@daily-wisdom/core/languages';
 import { SUPPORT_TEXT } from '@daily-wisdom/core/support';
 import type { Context } from '../../context';
-import { batched } from '../../db/batched';
-import { prepared } from '../../db/prepared';
+import { batched, place } from '../../db/batched';
 import { answers, type AnswerRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { isBeingWritten } from './reservation';
 
 const POLL_MS = 250;
 
-const selectEach = prepared('select_answers', ['userIds', 'ids'], (db, { userIds, ids }) =>
-  db
-    .select({ answer: answers })
-    .from(
-      sql`unnest((select ${userIds}::uuid[]), (select ${ids}::uuid[])) with ordinality as asked (member, wanted, place)`,
-    )
-    .leftJoin(answers, and(eq(answers.userId, sql`member`), eq(answers.id, sql`wanted`)))
-    .orderBy(sql`place`),
-);
-
-const selectAnswer = batched((db, asked: readonly { userId: string; id: string }[]) =>
-  selectEach(db, { userIds: asked.map(({ userId }) => userId), ids: asked.map(({ id }) => id) }),
-);
+const selectAnswer = batched({
+  name: 'select_answer',
+  fields: { userId: 'uuid', id: 'uuid' },
+  query: (after) =>
+    after()
+      .select({ place, answer: answers })
+      .from(sql`asked`)
+      .innerJoin(
+        answers,
+        and(eq(answers.userId, sql`asked.user_id`), eq(answers.id, sql`asked.id`)),
+      ),
+});
 
 /**
  * An answer once nobody is writing it, on this server or another. It is still `pending` if its
@@ -37,7 +35,7 @@ export async function awaitAnswer(
 ): Promise<AnswerRow | undefined> {
   const { db, now } = context;
   const read = async (): Promise<AnswerRow | undefined> =>
-    (await selectAnswer(db, { userId, id })).answer ?? undefined;
+    (await selectAnswer(db, { userId, id }))?.answer;
   const row = await read();
   if (row?.status !== 'pending') return row;
   const own = and(eq(answers.userId, userId), eq(answers.id, id));

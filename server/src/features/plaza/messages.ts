@@ -1,73 +1,44 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { hasContactDetails } from '@daily-wisdom/core/contact-details';
-import type { Feed, Message, PostResult } from '@daily-wisdom/core/contracts/plaza';
+import type { Message, PostResult } from '@daily-wisdom/core/contracts/plaza';
 import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
 import type { Context } from '../../context';
+import { batched, place } from '../../db/batched';
 import type { Database } from '../../db/database';
-import { prepared } from '../../db/prepared';
-import { plazaMessages as messages, users, warmth, type UserRow } from '../../db/schema';
+import type { UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { countedDay, endOfDay } from '../account/calendar';
 import { needsSupportFirst } from '../answers/screening';
 import { authorHashOf } from './author-hash';
+import { isVisible, PUBLIC_COLUMNS } from './feed';
 
-const PAGE_LENGTH = 50;
-
-/** A literal, so that a plan made once can use the feed's partial index. */
-export const isVisible: SQL = sql`plaza_messages.status = 'visible'`;
-
-const postedAt = sql<string>`to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-/**
- * A page of messages as one JSON value, which is far quicker to read than fifty rows. `rest` adds
- * columns to those that every reader may see, and chooses and orders the rows.
- */
-export function pageOf<Row>(rest: SQL): SQL<Row[]> {
-  return sql`(
-    select coalesce(json_agg(shown), '[]') from (
-      select id, text, ${postedAt} as "createdAt", ${rest} limit ${sql.raw(String(PAGE_LENGTH))}
-    ) shown)`;
-}
-
-const selectFeed = prepared('select_feed', ['readerId'], (db, { readerId }) =>
-  db
-    .select({
-      page: pageOf<Message>(sql`
-        warmth_count as "warmthCount",
-        exists (select from warmth where user_id = ${readerId} and message_id = id) as warmed
-        from plaza_messages
-        where ${isVisible} and not exists (
-          select from reports where reporter_id = ${readerId} and message_id = plaza_messages.id)
-        order by position desc`),
-    })
-    .from(sql`(select) as once`),
-);
-
-export async function feedFor(context: Context, reader: UserRow): Promise<Feed> {
-  const posted = reader.postDay === countedDay(reader, context.now()) ? reader.postsOnDay : 0;
-  const [feed] = await selectFeed(context.db, { readerId: reader.id });
-  return { messages: feed?.page ?? [], postsLeft: POSTS_PER_DAY - posted };
-}
+const postedToday = sql`case when post_day = day then posts_on_day else 0 end`;
 
 /** Spends one of the day's posts and stores the message, or does neither. */
-const insertWithinLimit = prepared(
-  'insert_message',
-  ['userId', 'day', 'authorHash', 'text', 'now'],
-  (db, { userId, day, authorHash, text, now }) => {
-    const postedToday = sql`case when ${users.postDay} = ${day} then ${users.postsOnDay} else 0 end`;
-    const spent = db.$with('spent').as(
-      db
-        .update(users)
-        .set({ postDay: day, postsOnDay: sql`${postedToday} + 1` })
-        .where(and(eq(users.id, userId), sql`${postedToday} < ${POSTS_PER_DAY}`))
-        .returning({ id: users.id }),
-    );
-    const posted = db.$with('posted', { id: sql<string>`id`.as('id') }).as(sql`
-      insert into plaza_messages (author_hash, text, created_at)
-      select ${authorHash}, ${text}, ${now} from spent returning id`);
-    return db.with(spent, posted).select().from(posted);
+const insertWithinLimit = batched({
+  name: 'insert_message',
+  fields: {
+    id: 'uuid',
+    userId: 'uuid',
+    day: 'date',
+    authorHash: 'text',
+    text: 'text',
+    now: 'timestamptz',
   },
-);
+  locks: 'userId',
+  query: (after) =>
+    after({
+      spent: sql`
+        update users set post_day = day, posts_on_day = ${postedToday} + 1
+        from asked where users.id = user_id and ${postedToday} < ${POSTS_PER_DAY} returning asked.*`,
+      posted: sql`
+        insert into plaza_messages (id, author_hash, text, created_at)
+        select id, author_hash, text, now from spent`,
+    })
+      .select({ place })
+      .from(sql`spent as asked`),
+});
 
 export async function post(context: Context, author: UserRow, text: string): Promise<PostResult> {
   const writing = { field: 'text', text, rule: PLAZA_LENGTH, ownWords: text };
@@ -77,7 +48,9 @@ export async function post(context: Context, author: UserRow, text: string): Pro
   const now = context.now();
   const day = countedDay(author, now);
   const authorHash = authorHashOf(context.settings, author.id);
-  const [posted] = await insertWithinLimit(context.db, {
+  const id = randomUUID();
+  const posted = await insertWithinLimit(context.db, {
+    id,
     userId: author.id,
     day,
     authorHash,
@@ -87,7 +60,7 @@ export async function post(context: Context, author: UserRow, text: string): Pro
   if (!posted) throw new Refusal('post_limit', { resetsAt: endOfDay(author, day).toISOString() });
   return {
     kind: 'posted',
-    id: posted.id,
+    id,
     text,
     createdAt: now.toISOString(),
     warmthCount: 0,
@@ -95,27 +68,28 @@ export async function post(context: Context, author: UserRow, text: string): Pro
   };
 }
 
-const addWarmth = prepared('add_warmth', ['userId', 'id'], (db, { userId, id }) => {
-  const added = db.$with('added', {}).as(sql`
-    insert into ${warmth} (user_id, message_id)
-    select ${userId}, id from plaza_messages where id = ${id} and ${isVisible}
-    on conflict do nothing returning 1`);
-  return db
-    .with(added)
-    .update(messages)
-    .set({ warmthCount: sql`${messages.warmthCount} + (select count(*) from added)` })
-    .where(and(eq(messages.id, id), isVisible))
-    .returning({
-      id: messages.id,
-      text: messages.text,
-      createdAt: postedAt,
-      warmthCount: messages.warmthCount,
-    });
+const addWarmth = batched({
+  name: 'add_warmth',
+  fields: { userId: 'uuid', messageId: 'uuid' },
+  locks: 'messageId',
+  query: (after) =>
+    after({
+      added: sql`
+        insert into warmth (user_id, message_id)
+        select user_id, id from asked join plaza_messages on id = message_id and ${isVisible}
+        on conflict do nothing returning message_id`,
+      warmed: sql`
+        update plaza_messages set warmth_count = warmth_count + (id in (table added))::int
+        from asked where id = message_id and ${isVisible}
+        returning place, ${PUBLIC_COLUMNS}, warmth_count as "warmthCount", true as warmed`,
+    })
+      .select({ place, message: sql<Message>`row_to_json(asked)` })
+      .from(sql`warmed as asked`),
 });
 
 /** Sending it again changes nothing. */
 export async function sendWarmth(db: Database, userId: string, id: string): Promise<Message> {
-  const [message] = await addWarmth(db, { userId, id });
-  if (!message) throw new Refusal('not_found');
-  return { ...message, warmed: true };
+  const warmed = await addWarmth(db, { userId, messageId: id });
+  if (!warmed) throw new Refusal('not_found');
+  return warmed.message;
 }

@@ -1,29 +1,34 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ModerationQueue, ReportReason } from '@daily-wisdom/core/contracts/plaza';
 import { REPORTS_TO_HIDE } from '@daily-wisdom/core/limits';
+import { batched, place, together } from '../../db/batched';
 import type { Database } from '../../db/database';
+import { jsonRows } from '../../db/json';
 import { prepared } from '../../db/prepared';
-import { plazaMessages as messages, reports } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
-import { isVisible, pageOf } from './messages';
+import { isVisible, PAGE_LENGTH, PUBLIC_COLUMNS } from './feed';
 
-const addReport = prepared('add_report', ['reporterId', 'id', 'reason'], (db, value) => {
-  // The lock makes a report wait for a ruling in progress, and see its result.
-  const filed = db.$with('filed', {}).as(sql`
-    insert into reports (message_id, reporter_id, reason)
-    select id, ${value.reporterId}, ${value.reason} from plaza_messages
-    where id = ${value.id} and ${isVisible} for no key update
-    on conflict do nothing returning 1`);
-  const reportCount = sql`${messages.reportCount} + (select count(*) from filed)`;
-  return db
-    .with(filed)
-    .update(messages)
-    .set({
-      reportCount,
-      status: sql`case when ${reportCount} >= ${REPORTS_TO_HIDE} then 'hidden' else ${messages.status} end`,
+const reportCount = sql`report_count + (id in (table filed))::int`;
+
+const addReport = batched({
+  name: 'add_report',
+  fields: { reporterId: 'uuid', messageId: 'uuid', reason: 'text' },
+  locks: 'messageId',
+  query: (after) =>
+    after({
+      // The lock makes a report wait for a ruling in progress, and see its result.
+      filed: sql`
+        insert into reports (message_id, reporter_id, reason)
+        select id, reporter_id, reason from asked join plaza_messages on id = message_id
+        where ${isVisible} for no key update of plaza_messages
+        on conflict do nothing returning message_id`,
+      counted: sql`
+        update plaza_messages set report_count = ${reportCount},
+          status = case when ${reportCount} >= ${REPORTS_TO_HIDE} then 'hidden' else status end
+        from asked where id = message_id returning place`,
     })
-    .where(eq(messages.id, value.id))
-    .returning({ id: messages.id });
+      .select({ place })
+      .from(sql`counted as asked`),
 });
 
 /** A second report from one person, or one on a message already hidden, changes nothing. */
@@ -33,55 +38,57 @@ export async function report(
   id: string,
   reason: ReportReason,
 ): Promise<void> {
-  const [message] = await addReport(db, { reporterId, id, reason });
+  const message = await addReport(db, { reporterId, messageId: id, reason });
   if (!message) throw new Refusal('not_found');
 }
 
 const selectQueue = prepared('select_queue', [], (db) =>
   db
     .select({
-      page: pageOf<ModerationQueue['messages'][number]>(sql`
-        status, report_count as "reportCount",
-        array(select distinct reason from reports
-              where message_id = plaza_messages.id and reports.status = 'open'
-              order by reason) as reasons
-        from plaza_messages where report_count > 0 order by status, position`),
+      page: jsonRows<ModerationQueue['messages'][number]>(sql`
+        select ${PUBLIC_COLUMNS}, status, report_count as "reportCount",
+          array(select distinct reason from reports
+                where message_id = plaza_messages.id and reports.status = 'open'
+                order by reason) as reasons
+        from plaza_messages where report_count > 0 order by status, position limit ${PAGE_LENGTH}`),
     })
     .from(sql`(select) as once`),
 );
 
-/** Messages that reports have hidden come first, and the oldest first within each kind. */
-export async function moderationQueue(db: Database): Promise<ModerationQueue> {
+const sharedQueue = together(async (db, calls: readonly 'queue'[]) => {
   const [queue] = await selectQueue(db, {});
-  return { messages: queue?.page ?? [] };
+  return calls.map(() => ({ messages: queue?.page ?? [] }));
+});
+
+/** Messages that reports have hidden come first, and the oldest first within each kind. */
+export function moderationQueue(db: Database): Promise<ModerationQueue> {
+  return sharedQueue(db, 'queue');
 }
 
 const RULINGS = {
-  hide: { message: 'hidden', reports: 'hidden' },
-  dismiss: { message: 'visible', reports: 'dismissed' },
+  hide: { messageStatus: 'hidden', reportStatus: 'hidden' },
+  dismiss: { messageStatus: 'visible', reportStatus: 'dismissed' },
 } as const;
 
-const applyRuling = prepared('apply_ruling', ['id', 'message', 'reports'], (db, value) => {
-  const ruled = db
-    .$with('ruled')
-    .as(
-      db
-        .update(messages)
-        .set({ status: value.message, reportCount: 0 })
-        .where(eq(messages.id, value.id))
-        .returning({ id: messages.id }),
-    );
-  const closed = db.$with('closed').as(
-    db
-      .update(reports)
-      .set({ status: value.reports })
-      .where(and(eq(reports.messageId, sql`(select id from ruled)`), eq(reports.status, 'open'))),
-  );
-  return db.with(ruled, closed).select().from(ruled);
+const applyRuling = batched({
+  name: 'apply_ruling',
+  fields: { messageId: 'uuid', messageStatus: 'text', reportStatus: 'text' },
+  locks: 'messageId',
+  query: (after) =>
+    after({
+      ruled: sql`
+        update plaza_messages set status = message_status, report_count = 0
+        from asked where id = message_id returning asked.*`,
+      closed: sql`
+        update reports set status = report_status
+        from ruled where reports.message_id = ruled.message_id and status = 'open'`,
+    })
+      .select({ place })
+      .from(sql`ruled as asked`),
 });
 
 /** Closes the open reports. After a dismissal it takes three new reporters to hide the message. */
 export async function rule(db: Database, id: string, ruling: keyof typeof RULINGS): Promise<void> {
-  const [message] = await applyRuling(db, { id, ...RULINGS[ruling] });
+  const message = await applyRuling(db, { messageId: id, ...RULINGS[ruling] });
   if (!message) throw new Refusal('not_found');
 }

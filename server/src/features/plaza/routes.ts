@@ -9,7 +9,8 @@ import {
 } from '@daily-wisdom/core/contracts/plaza';
 import type { Context } from '../../context';
 import { NO_CONTENT, type Api } from '../../http/api';
-import { feedFor, post, sendWarmth } from './messages';
+import { feedFor } from './feed';
+import { post, sendWarmth } from './messages';
 import { moderationQueue, report, rule } from './moderation';
 
 export function plazaRoutes(api: Api, context: Context): void {

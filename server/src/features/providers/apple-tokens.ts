@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { compactDecrypt, CompactEncrypt, decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { identities } from '../../db/schema';
+import { batched, place } from '../../db/batched';
 import { keyedDigest } from '../../digest';
 import { after, MINUTE_MS } from '../../durations';
 import { Refusal } from '../../http/refusal';
@@ -57,12 +56,16 @@ export async function sealedRefreshToken(
     .encrypt(sealingKey(context));
 }
 
-const selectTokens = prepared('select_refresh_tokens', ['userId'], (db, { userId }) =>
-  db
-    .select({ refreshToken: identities.refreshToken })
-    .from(identities)
-    .where(eq(identities.userId, userId)),
-);
+const selectTokens = batched({
+  name: 'select_refresh_tokens',
+  fields: { userId: 'uuid' },
+  query: (after) =>
+    after()
+      .select({ place, sealed: sql<string[]>`array_agg(refresh_token)` })
+      .from(sql`asked join identities using (user_id)`)
+      .where(sql`refresh_token is not null`)
+      .groupBy(sql`place`),
+});
 
 /** Tells Apple that the account is ending. Its deletion must go ahead whatever Apple says. */
 export async function revokeAppleTokens(
@@ -71,8 +74,7 @@ export async function revokeAppleTokens(
   log: FastifyBaseLogger,
 ): Promise<void> {
   const linked = await selectTokens(context.db, { userId });
-  for (const { refreshToken } of linked) {
-    if (!refreshToken) continue;
+  for (const refreshToken of linked?.sealed ?? []) {
     try {
       const { plaintext } = await compactDecrypt(refreshToken, sealingKey(context));
       const token = Buffer.from(plaintext).toString();

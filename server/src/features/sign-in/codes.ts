@@ -1,10 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { batched, batchNow, place } from '../../db/batched';
 import { signInCodes as codes } from '../../db/schema';
 import { keyedDigest } from '../../digest';
-import { after, HOUR_MS, MINUTE_MS } from '../../durations';
 import { Refusal } from '../../http/refusal';
 import type { ServerSettings } from '../../settings';
 
@@ -17,7 +16,7 @@ export function emailDigestOf(settings: ServerSettings, email: string): string {
   return keyedDigest(settings.SECRET, 'email', email);
 }
 
-function digestsOf(
+export function digestsOf(
   settings: ServerSettings,
   email: string,
   code: string,
@@ -28,27 +27,29 @@ function digestsOf(
   };
 }
 
-const replaceCode = prepared(
-  'replace_code',
-  ['emailDigest', 'codeDigest', 'expiresAt', 'windowEndsAt', 'now'],
-  (db, { now, emailDigest, windowEndsAt, ...code }) => {
-    const fresh = { ...code, triesLeft: TRIES_PER_CODE };
-    const isOver = sql`${codes.windowEndsAt} <= ${now}`;
-    return db
-      .insert(codes)
-      .values({ ...fresh, emailDigest, sent: 1, windowEndsAt })
-      .onConflictDoUpdate({
-        target: codes.emailDigest,
-        set: {
-          ...fresh,
-          sent: sql`case when ${isOver} then 1 else ${codes.sent} + 1 end`,
-          windowEndsAt: sql`case when ${isOver} then excluded.window_ends_at else ${codes.windowEndsAt} end`,
-        },
-        setWhere: sql`${isOver} or ${codes.sent} < ${CODES_PER_HOUR}`,
-      })
-      .returning({ sent: codes.sent });
+export const CODE_FIELDS = { emailDigest: 'text', codeDigest: 'text', now: 'timestamptz' };
+
+const replaceCode = batched({
+  name: 'replace_code',
+  fields: CODE_FIELDS,
+  locks: 'emailDigest',
+  query(after) {
+    const isOver = sql`stored.window_ends_at <= ${batchNow}`;
+    const issued = sql`
+      insert into ${codes} as stored (email_digest, code_digest, tries_left, sent, expires_at, window_ends_at)
+      select email_digest, code_digest, ${TRIES_PER_CODE}, 1,
+        now + make_interval(mins => ${CODE_MINUTES}), now + interval '1 hour' from asked
+      on conflict (email_digest) do update set
+        code_digest = excluded.code_digest, tries_left = excluded.tries_left, expires_at = excluded.expires_at,
+        sent = case when ${isOver} then 1 else stored.sent + 1 end,
+        window_ends_at = case when ${isOver} then excluded.window_ends_at else stored.window_ends_at end
+      where ${isOver} or stored.sent < ${CODES_PER_HOUR}
+      returning email_digest`;
+    return after({ issued })
+      .select({ place })
+      .from(sql`asked join issued using (email_digest)`);
   },
-);
+});
 
 /** A new code for an address, in place of its last one. */
 export async function issueCode(context: Context, email: string): Promise<string> {
@@ -56,13 +57,7 @@ export async function issueCode(context: Context, email: string): Promise<string
   const now = context.now();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const digests = digestsOf(settings, email, code);
-  const stored = await replaceCode(db, {
-    ...digests,
-    now,
-    expiresAt: after(now, CODE_MINUTES * MINUTE_MS),
-    windowEndsAt: after(now, HOUR_MS),
-  });
-  if (stored.length > 0) return code;
+  if (await replaceCode(db, { now, ...digests })) return code;
   const [last] = await db.select().from(codes).where(eq(codes.emailDigest, digests.emailDigest));
   throw new Refusal('rate_limited', { resetsAt: last?.windowEndsAt.toISOString() });
 }
@@ -76,27 +71,12 @@ export async function withdrawCode(context: Context, email: string, code: string
     .where(and(eq(codes.emailDigest, emailDigest), eq(codes.codeDigest, codeDigest)));
 }
 
-/** One statement both spends a try and judges it, so guesses sent at once gain nothing. */
-const tryCode = prepared('try_code', ['emailDigest', 'codeDigest', 'now'], (db, value) => {
-  const isRight = sql<boolean>`${codes.codeDigest} = ${value.codeDigest}`;
-  return db
-    .update(codes)
-    .set({
-      triesLeft: sql`case when ${isRight} then 0 else ${codes.triesLeft} - 1 end`,
-      sent: sql`case when ${isRight} then 0 else ${codes.sent} end`,
-    })
-    .where(
-      and(
-        eq(codes.emailDigest, value.emailDigest),
-        gt(codes.triesLeft, 0),
-        gt(codes.expiresAt, value.now),
-      ),
-    )
-    .returning({ isRight });
-});
+const isRight = sql`stored.code_digest = asked.code_digest`;
 
-export async function redeemCode(context: Context, email: string, code: string): Promise<void> {
-  const digests = digestsOf(context.settings, email, code);
-  const [tried] = await tryCode(context.db, { ...digests, now: context.now() });
-  if (!tried?.isRight) throw new Refusal('invalid_code', { field: 'code' });
-}
+/** A step that both spends a try and judges it, so guesses sent at once gain nothing. */
+export const tryCodes: SQL = sql`
+  update ${codes} stored set
+    tries_left = case when ${isRight} then 0 else tries_left - 1 end,
+    sent = case when ${isRight} then 0 else sent end
+  from asked where stored.email_digest = asked.email_digest and tries_left > 0 and expires_at > now
+  returning asked.*, ${isRight} as is_right`;

@@ -7,9 +7,9 @@ import type { Context } from '../../context';
 import { NO_CONTENT, type Api } from '../../http/api';
 import { tokenDigestOf } from '../../http/gate';
 import { Refusal } from '../../http/refusal';
-import { findOrCreateUser } from '../account/users';
-import { issueCode, redeemCode, withdrawCode } from './codes';
-import { endSession, openSession } from './sessions';
+import { issueCode, withdrawCode } from './codes';
+import { signInByCode } from './email-session';
+import { endSession } from './sessions';
 
 export function signInRoutes(api: Api, context: Context): void {
   const config = { access: 'open', rate: 'sign-in' } as const;
@@ -43,11 +43,7 @@ export function signInRoutes(api: Api, context: Context): void {
         response: { 200: sessionSchema },
       },
     },
-    async ({ body: { email, code, ...firstSettings } }) => {
-      await redeemCode(context, email, code);
-      const userId = await findOrCreateUser(context.db, email, firstSettings, context.now());
-      return openSession(context, userId);
-    },
+    ({ body }) => signInByCode(context, body),
   );
 
   api.post(

@@ -1,40 +1,72 @@
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Session } from '@daily-wisdom/core/contracts/auth';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { sessions } from '../../db/schema';
+import { batched, place, type After, type Call } from '../../db/batched';
+import type { Preparable } from '../../db/prepared';
+import { entitlements, sessions, users } from '../../db/schema';
 import { digest } from '../../digest';
 import { after, DAY_MS } from '../../durations';
 import { Refusal } from '../../http/refusal';
-import { accountOf, memberQuery } from '../account/account';
+import { accountOf, type Member } from '../account/account';
 
 const LIFE_MS = 180 * DAY_MS;
 /** A session in use is renewed this often, and not on every request. */
 const RENEW_EVERY_MS = 7 * DAY_MS;
 
-const insertSession = prepared(
-  'insert_session',
-  ['tokenDigest', 'userId', 'expiresAt'],
-  (db, value) =>
-    memberQuery(db.with(db.$with('opened').as(db.insert(sessions).values(value))), value.userId),
-);
+export const SESSION_FIELDS = { tokenDigest: 'text', sessionEndsAt: 'timestamptz' };
 
-const deleteSession = prepared('delete_session', ['tokenDigest'], (db, { tokenDigest }) =>
-  db.delete(sessions).where(eq(sessions.tokenDigest, tokenDigest)),
-);
+/** After the `steps`, stores a session for each call whose user `isTheirs` finds, and selects them. */
+export function sessionsFor(
+  after: After,
+  isTheirs: SQL,
+  steps: Record<string, SQL> = {},
+): Preparable<(Member & { place: number })[]> {
+  const opened = sql`
+    insert into sessions (token_digest, user_id, expires_at)
+    select token_digest, users.id, session_ends_at from asked join users on ${isTheirs}`;
+  return after({ ...steps, opened })
+    .select({ place, user: users, entitlement: entitlements })
+    .from(sql`asked`)
+    .innerJoin(users, isTheirs)
+    .leftJoin(entitlements, eq(entitlements.userId, users.id));
+}
 
-/** The reply to every kind of sign-in. */
-export async function openSession(context: Context, userId: string): Promise<Session> {
+/** The reply to every kind of sign-in, or null if `store` finds nobody to give the session to. */
+export async function startSession(
+  context: Context,
+  store: (fresh: Call<keyof typeof SESSION_FIELDS>) => Promise<Member | undefined>,
+): Promise<Session | null> {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = after(context.now(), LIFE_MS);
-  const [member] = await insertSession(context.db, {
+  const member = await store({
     tokenDigest: digest(token),
-    userId,
-    expiresAt,
+    sessionEndsAt: after(context.now(), LIFE_MS),
   });
-  if (!member) throw new Refusal('sign_in_failed');
-  return { token, ...(await accountOf(context, member)) };
+  return member ? { token, ...(await accountOf(context, member)) } : null;
+}
+
+const insertSession = batched({
+  name: 'insert_session',
+  fields: { userId: 'uuid', ...SESSION_FIELDS },
+  query: (after) => sessionsFor(after, sql`users.id = asked.user_id`),
+});
+
+const deleteSession = batched({
+  name: 'delete_session',
+  fields: { token: 'text' },
+  locks: 'token',
+  query: (after) =>
+    after({ ended: sql`delete from sessions using asked where token_digest = token` })
+      .select({ place })
+      .from(sql`asked`),
+});
+
+export async function openSession(context: Context, userId: string): Promise<Session> {
+  const session = await startSession(context, (fresh) =>
+    insertSession(context.db, { userId, ...fresh }),
+  );
+  if (!session) throw new Refusal('sign_in_failed');
+  return session;
 }
 
 export async function renewSession(
@@ -48,5 +80,5 @@ export async function renewSession(
 }
 
 export async function endSession({ db }: Context, tokenDigest: string): Promise<void> {
-  await deleteSession(db, { tokenDigest });
+  await deleteSession(db, { token: tokenDigest });
 }
