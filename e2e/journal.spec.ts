@@ -147,3 +147,18 @@ test('a long journal scrolls to its first entry, and is searched', async ({ phon
   }).toPass({ intervals: [50], timeout: 60_000 });
   expect(await rows(phone).count()).toBeLessThan(60);
 });
+
+test('a browser with no share sheet copies a note, and says so', async ({ phone }) => {
+  const { t, page } = phone;
+  const note = `${NOTE}\n\n<b>Two</b>  spaces`;
+  await page.addInitScript('delete Navigator.prototype.share');
+  await page.context().grantPermissions(['clipboard-read']);
+  await openJournal(phone, newEmail());
+  await startNote(phone, note);
+  await phone.tap(t.journal.save);
+  await rows(phone).first().click();
+  await phone.tap(t.journal.share);
+
+  await expect(phone.text(t.journal.copied)).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(note);
+});

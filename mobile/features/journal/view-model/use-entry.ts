@@ -3,7 +3,6 @@ import type { Passage } from '@daily-wisdom/core/passages';
 import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { removeEntry } from '@/database/journal/edits';
 import { liveEntry } from '@/database/journal/lookup';
 import { queue$ } from '@/database/journal/queue';
@@ -12,6 +11,7 @@ import { tryToKeep } from '@/shared/keep';
 import { goBack, goTo } from '@/shared/navigation/navigator';
 import { notify } from '@/shared/notice';
 import { usePassage } from '@/shared/passages/library';
+import { shareText } from '@/shared/sharing/share-text';
 import { entryDate } from '../model/entry-date';
 
 interface EntryDetail {
@@ -38,12 +38,11 @@ export function useEntry(id: string): EntryDetail | null {
   const [confirming, setConfirming] = useState(false);
   if (!entry) return null;
 
-  const shareText = (): void => {
-    Share.share({ message: entry.text }).catch((error: Error) => {
-      // A browser reports the closing of its sheet as an error.
-      if (error.name !== 'AbortError') notify(t('errors.unexpected'));
-    });
-  };
+  const shareNote = (): void =>
+    void shareText(entry.text).then(
+      (outcome) => outcome === 'copied' && notify(t('journal.copied')),
+      () => notify(t('errors.unexpected')),
+    );
   const shareCard = passage && ((): void => goTo('ShareCard', { passageId: passage.id }));
 
   return {
@@ -53,7 +52,7 @@ export function useEntry(id: string): EntryDetail | null {
     refused,
     confirming,
     edit: () => goTo('NoteEditor', { id }),
-    share: shareCard ?? (entry.text && !entry.passageId ? shareText : null),
+    share: shareCard ?? (entry.text && !entry.passageId ? shareNote : null),
     askToDelete: () => setConfirming(true),
     cancelDelete: () => setConfirming(false),
     confirmDelete: () => {
