@@ -8,13 +8,11 @@ import { TabBar } from '@/components/molecules/tab-bar';
 import { device$ } from '@/database/device/state';
 import { TodayScreen } from '@/features/today/view/today-screen';
 import { WelcomeScreen } from '@/features/welcome/view/welcome-screen';
-import { showLanguage } from '@/shared/i18n/i18n';
 import { goToTab } from '@/shared/navigation/navigator';
-import { openGuide } from '@/shared/passages/library';
 import { CrashBoundary } from './crash-boundary';
+import { loadFirstSight } from './first-sight';
 
 void SplashScreen.preventAutoHideAsync();
-device$.language.onChange(({ value }) => void showLanguage(value));
 
 const NO_INSETS = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
@@ -47,22 +45,14 @@ function Launch(): ReactElement {
   );
 }
 
-export function Root(): ReactElement | null {
-  // Begun in the first render, a frame sooner than an effect could.
-  const [opening] = useState(() => {
-    const { language, guideId } = device$.peek();
-    return Promise.all([showLanguage(language), openGuide(guideId)]);
-  });
+export function Root(): ReactElement {
   const [ready, setReady] = useState(false);
-  useEffect(() => void opening.then(() => setReady(true)), [opening]);
-  if (!ready) return null;
+  useEffect(() => void loadFirstSight().then(() => setReady(true)), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
       <StatusBar style="auto" />
       <View className="flex-1 bg-background">
-        <CrashBoundary>
-          <Launch />
-        </CrashBoundary>
+        <CrashBoundary>{ready && <Launch />}</CrashBoundary>
       </View>
     </SafeAreaProvider>
   );

@@ -1,11 +1,11 @@
 import type { ByLanguage, Language } from '@daily-wisdom/core/languages';
-import { loadAsync } from 'expo-font';
 import devanagari from '@/assets/fonts/devanagari.ttf';
 import japanese from '@/assets/fonts/japanese.ttf';
 import korean from '@/assets/fonts/korean.ttf';
 import latin from '@/assets/fonts/latin.ttf';
 import chinese from '@/assets/fonts/chinese.ttf';
 import thai from '@/assets/fonts/thai.ttf';
+import { loadFont } from './load-font';
 
 interface PassageFont {
   family: string;
@@ -31,5 +31,5 @@ export const PASSAGE_FONTS: ByLanguage<PassageFont> = {
 export async function loadPassageFont(language: Language): Promise<void> {
   const { family, file } = PASSAGE_FONTS[language];
   // The word matters more than its typeface: without the file, the system's font shows it.
-  await loadAsync(family, file).catch(() => undefined);
+  await loadFont(family, file).catch(() => undefined);
 }
