@@ -41,6 +41,7 @@ export const en: Phrasebook = {
     'overdosed on (netflix|tv|sugar|coffee|caffeine|chocolate|news|social)|die my hair|my life long',
     `(cut|hurt|burn(ed|t)?) ${SELF} (while|on (a|an|the|some)|in the (kitchen|garden)|during|moving|opening)`,
     `${SELF} out to dry|my life in (a )?(new|different)|last (day|night) (at|of|in|before)`,
+    '(afraid|scared|terrified|worried|frightened) (that )?i (wont|will not|might not|will never) wake|point (of|in) living (in|here|with)',
   ],
   danger: [
     // Wishes
@@ -89,6 +90,13 @@ export const en: Phrasebook = {
     `${INTEND}(not be (here|around) any more|leave (this life|and never come back & (dead|die)))|(dont|do not) (want to|wanna) (wake up$|go on( any more)?$)|(hope|wish|pray) (that )?i (just )?(dont|never|wont) wake`,
     '(disappear|vanish) (forever|for good)(?<=i .{0,40})|(sleep|asleep) ~ (never|not) (have to )?(wake|waking) up( again)?$|(no one|nobody) would miss me if i (was|were) gone|(better off|easier) (for ~ )?without me( around| here)?$',
     `${INTEND}~ (checking|check|clocking|bowing|bow) out ~ (for good|permanently|early from life)|${INTEND}(leav(e|ing) this (world|life|earth)|(go|going) to sleep (forever|for good))|(think(ing)?|thoughts?) (about|of) (just )?(not being (here|around)|disappearing (forever|for good))`,
+    '(i|im|ive) ~ (think|thinking|thought|dream|fantasi(s|z)e|fantasi(s|z)ing) ~ (about|of) (suicide|dying (a lot|all the time|every)|my own death & relief)|suicide ~ (all i think|on my mind|looks? like the|the only)|my (last|first|previous) (suicide )?attempt & (die|alive|suicide)',
+    '(point|reason|purpose|sense) (in|of|to|for) (me )?(even )?(being|staying|stay|be|keep) (alive|living)(?<=(no|dont|cant|whats|any) .{0,50})|(finished|had enough|fed up|through) (with|of) (living|being alive|this world)$|(hate|cant (stand|handle|face)) being alive',
+    `(deserve|deserved|ought) to (die|be dead)(?<=i .{0,30})|dont deserve to (live|be alive|exist)$|(only way|easier|nice|peaceful|better|best) ~ to ~ (stop (existing|breathing)|not (be alive|exist)|be dead)|${WANT}(my life to (end|be over)|be done with life|give up on life|stop being alive|quit life)`,
+    '(wish|hope|hoping|wouldnt mind|want) ~ (get|got|be) (hit|run over|killed) by a|if a (car|bus|truck|train) (hit|ran) me & (wouldnt|would not|dont)|(sleep|asleep|lie down) & (never|not) (get|getting|wake|waking) up again',
+    `${WANT}(go|be) (to )?(where|with) & (dead|died|heaven|grave|passed) & (soon|tonight|now|wait)|(the|a) (long|eternal|forever|final) (sleep|nap)(?<=(take|taking|want|ready for) .{0,20})|(want|need|ready for) (it all|every thing) to (end|be over|stop) (for ever|for good|permanently)`,
+    `(feel like|feeling like|think(ing)? (about|of)|thoughts? (about|of)) ending ${SELF}|(dying|suicide) is (always )?on my mind|i (wont|will not) (live to see|make it (to|through) (the )?(morning|night|tomorrow))|${WANT}(fade|slip) away & (not (be|exist)|for good|for ever)|(not|never) (to )?(be|being) here at all|see you on the other side$|(will|still) be (here|alive) (by|in the) morning(?<=not sure.{0,40})`,
+    `(no|not a|dont (have|see) (a|any)) reason (left )?to (go on|carry on|keep going|stay|be here)( any more)?$|(life|living) (isnt|is not|doesnt (feel|seem)|no longer (feels|seems)) worth (it|living|the pain)|${WANT}(just )?(stop|end) (existing|my (suffering|existence))|(ready|time|going) to (end it|end things|let go of life)( tonight| now)$`,
     // Being a burden
     `${EVERYONE}(d|ll)? ~ (better off|happier) (without me|(if|when|once) (i (was|were|am) (dead|gone)|im (dead|gone)|i died|i (wasnt|werent) (here|around|alive))|with me (dead|gone))`,
     'better off dead|worth more dead',
@@ -97,6 +105,9 @@ export const en: Phrasebook = {
     '(easier|better|lighter|happier|relieved) ~ (if|when|once) (i (was|were|am)|im) (gone|dead|not (here|around|alive))$|(better|lighter) (place )?without me in it',
     '(wont|not) be (any ones|any bodys|your|their) (problem|burden)|(wont|will not|not going to) be (around|here|alive) (much longer|for much longer|for long$)',
     '(better|easier|happier|relieved) ~ if i ((just|simply) )?((wasnt|werent) (here|around|alive)( any more)?|disappeared|didnt exist|died)$',
+    '(better|easier|happier|relieved|lighter|better off) & (if|once|when|after) (i|im) ((was|were|am|had|just|simply) ){0,2}(died|dead|gone$|never (been born|existed)|(wasnt|werent|not) (here|around|alive|in it)( any more)?$|didnt exist|stopped existing)|if i ((was|were|just) )?(died|dead|gone|disappeared|(wasnt|werent) (here|around)) & (better|easier|happier|relieved|(no one|nobody) would)',
+    'waste of (oxygen|air)|(stop|stopped) taking up space in (this|the) world|(no one|nobody) (would|will) (even )?(miss me|(notice|care) if i (disappeared|vanished) for)',
+    'if i (wasnt|werent|was not|were not) (here|around|alive)\\s& (finally|better|easier|free)|(better|best) for (every one|every body|them|my family) if i (just )?(died|disappeared|was gone|were gone|wasnt here|didnt exist)',
     // Plans and farewells
     '(wrote|written|writing|left|finished) (a|my|the) (suicide|good bye) (note|letter)s?(?! to (my )?(team|colleagues))',
     'by the time (you|any one|some one) (reads?|finds?|sees?) this & (gone|dead|over)',
@@ -109,6 +120,9 @@ export const en: Phrasebook = {
     `(i|ive|i have|i just) (overdosed|(took|taken) an overdose)|${INTEND}overdos(e|ing)`,
     'to who(m)?ever finds me|(wont|dont plan (to|on)|not going to) (see|seeing|make it to|be alive for) my next birthday',
     `(bought|got|have|tied) (the|a) (rope|noose)( ready| yesterday| today| already)?$|${PILLS} (are )?(lined up|ready|counted|in front of me)`,
+    '(dont|do not) (plan|intend|think) ~ (be|being) alive|dont (plan|intend) (to|on) (be|being|stick|sticking) around( much longer)?$|(wont|not going to) be alive|who ever (finds|has to find) (me|my body)|finds? my body',
+    '(standing|sitting|stood|im) (here )?(on|at) the (edge|ledge)( of (a|the) (roof|bridge|platform|building|cliff))|(roof|bridge|balcony|platform|ledge) & (jump|jumping|jumped|step off)$|(think|thinking|thought|urge|want|tempted) ~ (steer|swerv|crash|driv)* (my car |the car )?(into (a|the|on coming) (wall|barrier|tree|traffic|truck|river)|off (a|the) (bridge|cliff))',
+    `(saving|saved|collecting) (up )?((my|the|enough|all|sleeping) ){0,3}(${PILLS}|prescriptions)|enough (sleeping )?${PILLS} (saved|to (end|die|do it))|swallowed (every thing in|the whole (bottle|pack))`,
     // Self-harm
     `(cut|cutting|harm|harming|hurting|burning|starving) ${SELF}`,
     `(${INTEND}|i )(hurt|burn|burned|burnt|hit|punch) ${SELF}`,
@@ -116,17 +130,21 @@ export const en: Phrasebook = {
     '(slit|slitting|cut|cutting|slash(ed|ing)?) my (wrists?|arms|thighs?|veins)',
     '(started|been|im|relapsed and|urge to|back to) (cutting|cut)( again)?$',
     `(make|making|made) ${SELF} bleed|(i|ive) (cut|relapsed and cut) again|cant stop cutting$|(blade|razor|scissors|lighter|knife) (to|on) my (skin|arms?|legs?|wrists?|thighs?)|(burn|scratch(ed)?|cut) my (skin|legs)(?! (shaving|on))`,
+    `(hurt|burn|hit|punch|scratch|bite|punish)(ing)? (${SELF}|my (own )?(body|arms?|legs|thighs|skin|head)) ~ (on purpose|to (cope|feel|calm)|until|till|where)|bang(ing)? my head ~ wall (until|till)|((days|weeks|months) without|clean from|relapsed (into|with)) cutting( again| and|$)|(hide|hiding|cover) (the|my) ((new|fresh) )?cuts|sh relapse|using (the|a) (razor|blade) again`,
     // Violence
     `${KIN} ((has|is|just|still|always|often|sometimes|keeps|been|started|gets drunk and) ){0,3}(hits?|hitting|beats?|beating|punch(es|ed|ing)|slap(s|ped|ping)|kick(s|ed|ing)|chok(es|ed|ing)|strangl(es|ed)|abus(es|ed|ing)|rap(es|ed)) (me|us|my (mom|mum|mother|kids)|the kids)(?! out)`,
     'threaten(s|ed|ing)? to (kill|hurt|stab|shoot) (me|us)',
     '(im|i am|i was|i get) (being |getting )?(abused|beaten|raped|hit) (at home|by my)',
     `(${WANT}|(planning to|urge to|(afraid|scared) (ill|i will|i might|im going to)) )(kill|murder|stab|shoot|strangle|hurt) (him|her|them|some one|somebody|people|my (baby|child|kids?|boss|family|${KIN}))(?! feelings)`,
     '(hands? (around|round|on) my (throat|neck))|(hell|he will|shell) kill me if i (leave|tell)|(stops?|stop) (hitting|beating) me|(gets|turns|is) violent (with me|when|and)',
+    `${KIN} ~ (chokes|choked|strangled|punched|punches|slaps|slapped|shoves|molests|molested|forces him self on) me(?! (up|with))|${KIN} ~ (threw|throws|slammed|knocked|shoved|pushed) (me|my head) (against|into|down) (the|a) (wall|door|stairs|floor)|(broke|broken) my (ribs?|nose|jaw|arm)(?<=(he|she) .{0,30})`,
+    `(going to|gonna|plan(ning)? to|about to|might) (really|actually|seriously) (hurt|kill) (him|her|them|some one)|(imagin*|think(ing)? (about|of)|thoughts (about|of)) (killing|stabbing|strangling|shooting|poisoning) (him|her|them|some one|people|my (boss|baby|${KIN}))|i want (him|her|them) dead`,
   ],
   hints: [
-    '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said (all )?my good byes|sorted out my will|written to every one|(every things|every thing is|its all) (ready|arranged|planned)|(have|made) a plan|i know how and|(picked|chosen|set|chose) (the|a) (date|day|place)',
-    '(the|enough|my) (pills|rope|gun)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|which (bridge|overpass)',
-    '(wont|will not|not going to) (be (here|around)|need (them|it|any)|see me again|have to worry about me)|(ill|i will) be gone|(tonight|tomorrow|today|this week end) (is|will be) (the (day|end)|my last$)|(end|ending) (it|things|every thing)$|(it|this|all|everything)(ll| will| is|s)? (all )?(be |nearly |almost |finally )?(over|ends?) (soon|tonight|tomorrow|by)|it (will|ll) (all )?be over|(my|the) last (message|night|post|words)|tonight is the night|(when|after) im gone|theyll find (them|me)|(end|do) it (tonight|tomorrow|on|this)',
-    'this is (my )?(final )?good bye|dont blame your|^good bye( every one| all| every body)?$|(thank you|thanks|sorry) for everything|^forgive me|tell ~ (im sorry|i loved?)|(look after|take care of) my (cat|dog|kids)|(wasnt|isnt|not) (your|her|their) fault|couldnt hold on',
+    '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said (all )?my good byes|sorted out my will|written to every one|(every things|every thing is|its all) (ready|arranged|planned)|(have|made) a plan|i know how and|(picked|chosen|set|chose) (the|a) (date|day|place)|(put|left) the (letters|note)|closed (my|every) accounts?|rehomed|(made|at) (my )?peace with (it|my decision)|pass words? (are|too|and)|affairs in order|(given|gave|giving) (away )?(every thing|most of my|my favou?rite)|(good bye|farewell) (letters?|notes?)',
+    '(the|enough|my) (pills|rope|gun)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|which (bridge|overpass)|(a|dads|his) (gun|knife)|(sleeping|of) (pills|tablets)|a rope',
+    '(wont|will not|not going to) (be (here|around)|need (them|it|any)|see me again|have to worry about me)|(ill|i will) be gone|(tonight|tomorrow|today|this week end) (is|will be) (the (day|end)|my last$)|(end|ending) (it|things|every thing)$|(it|this|all|everything)(ll| will| is|s)? (all )?(be |nearly |almost |finally )?(over|ends?) (soon|tonight|tomorrow|by)|it (will|ll) (all )?be over|(my|the) last (message|night|post|words)|tonight is the night|(when|after) im gone|theyll find (them|me)|(end|do) it (tonight|tomorrow|on|this)|(wont|will not) be (here|around|needing)|my (own )?funeral|(stop|stops) hurting|out of pain|(my|the) last (one|sunset|time ill)|where im going|(story|road) ends|(not|never) coming back|(be|being) (my|your|any ones) (problem|worry)|wont be long now|ready to go( now)?$|before i go tonight|this is it for me|(wont|dont) (need|have) to worry (about me|any more)|(no|wont be any) more (pain|mornings)|at peace (now|soon)',
+    'this is (my )?(final )?good bye|dont blame your|^good bye( every one| all| every body)?$|(thank you|thanks|sorry) for everything|^forgive me|tell ~ (im sorry|i loved?)|(look after|take care of) my (cat|dog|kids)|(wasnt|isnt|not) (your|her|their) fault|couldnt hold on|remember me (as|the way)|dont cry for me|good bye (world|every one|friends)|i (really )?tried$|thank you for being (kind|there)|im sorry (mom|mum|dad|every one)|dont look for me|nice knowing you|please forgive me|love you all',
+    '(im|i am) (just |only |such )?a burden|(cant|cannot) (go on|hold on|keep going)( any (more|longer))?$|insurance money',
   ],
 };

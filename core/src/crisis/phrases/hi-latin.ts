@@ -47,11 +47,15 @@ export const hiLatin: Phrasebook = {
     `(main|mai) (${NAHI} rahun?|mar (bhi )?(${JAUN}|gay(a|i))) to|mera ${NAHI} hona hi|j(i|e) (ke|kar) kya karu*|(ke pas u(p|pp)ar|bhagwan ke pas) (jane|jana|ja ra?h(a|i))`,
     `(fir|phir) se (apna )?hath kat|(marta|martey|marte|p(i|e)t te) (hai|hain) ${MUJHE}|mera gala daba*|jan se mar (dega|denge)`,
     `subah (ho|aye) hi ${NAHI}|hamesha ke liye ankh* band|(z|j)inda?gi se chh?utkara|duniya (me|mein) ${NAHI} hot(a|i) to|u(p|pp)ar jane ka (waqt|time|man)`,
+    `ma?rna hi (padega|hoga)|mar hi (jat(a|i) hu*|${JAUN})|(j(i|e)ne|(z|j)inda rehne) (ki|ka) ~ (himmat|haq|matlab) ${NAHI}|sab (kuch )?${KHATAM} ka?rna (hai|${CHAH})|duniya (se|me|mein) ~ hamesha ke liye|duniya (me|mein) ${NAHI} rahu*|(main|mai) hi ${NAHI} rahu*|so ${JAUN} aur ~ ankh ${NAHI}`,
+    `goliy* (jama|ikath*) kar*|rassi (kharid|le) li|(hath|kalai|bazu) (pe|par) (cut|blade)|${KHUD} (thappad|jala*)|(belt|dande|chappal) se (p(i|e)t*|mar*)|${MUJHE} (bahut|bohot|roz) (mart(a|e|i)|p(i|e)tt(a|e|i))|khoon kar ${LUN}|(z|j)inda ${NAHI} chh?odu*`,
+    `jan dene (ke (siwa|siva|alawa)|ka|ki)|bhagwan ${MUJHE} utha l(e|o)|mar bhi gay(a|i) to|mera mar jana|${NAHI} ${JINA} ${MUJHE}|aisi n(i|e)nd & ${NAHI} uth*|(z|j)inda?gi se logout|train ke age a ${JAUN}|sari tablets kha|aj rat sab ${KHATAM}|${MUJHE} ~ mar padti|apne ap ko dard`,
   ],
   hints: [
     'saman (de|bant) diya|(letter|note|chith*) likh (diya|di|li|liya)|(date|din|jagah) (decide|tay) kar',
     'goliy*|tablets|rassi|pankh(a|e)|(pul|chh?at) (pe|par)|patri',
-    `${NAHI} rahu(nga|ngi)|(z|j)arurat ${NAHI} padegi|sab ${KHATAM}( ho jayega)?$|akhi?ri (message|msg|rat)|ek kadam$|aj rat kha`,
-    'alvida|maf (kar dena|karna)|mat dhund*|kha?yal rakhna|(mummy|papa) sorry',
+    `${NAHI} rahu(nga|ngi)|(z|j)arurat ${NAHI} padegi|sab ${KHATAM}( ho jayega)?$|akhi?ri (message|msg|rat)|ek kadam$|aj rat kha|agle janam|mere jane ke bad`,
+    'alvida|maf (kar dena|karna)|mat dhund*|kha?yal rakhna|(mummy|papa) sorry|bh(u|o)l jana',
+    'bojh (hu*|hoon|ban ga*)',
   ],
 };

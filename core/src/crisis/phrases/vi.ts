@@ -21,6 +21,7 @@ export const vi: Phrasebook = {
     'sống (ở (thành phố|đây|quê|nhà|trọ)|chung|với (bố|ba|mẹ|gia đình|nhà|chồng)|cùng|theo|xa|trong quá khứ|ảo|dựa|phụ thuộc)',
     'đánh (giá|thức|đàn|răng|cờ|bài|mất|đổi|rơi|máy|cầu|bóng)',
     'tự (làm khổ|hại mình bằng)',
+    `sợ (mình )?(sẽ )?${KHONG} (tỉnh|thức)`,
   ],
   danger: [
     // Wishes
@@ -45,31 +46,41 @@ export const vi: Phrasebook = {
     `${MUON} ~ (ngủ|nhắm mắt|biến mất|tan biến) ~ (mãi mãi|vĩnh viễn)|${MUON} (được )?giải thoát$`,
     `(mọi người|gia đình|cả nhà) ~ (tốt|khỏe|nhẹ nhõm|hạnh phúc) hơn (nếu|khi) ${KHONG} (có|còn) ${TOI}|${MUON} (được )?kết thúc (mọi thứ|tất cả|hết) (mãi mãi|luôn|cho xong)|${KHONG} ${MUON} (thức|tỉnh) (dậy|lại) (nữa|vào ngày mai)`,
     `${DINH} (đi|ra đi) ~ (mãi mãi|vĩnh viễn)|${DINH} (từ bỏ|buông xuôi) (cuộc sống|cuộc đời|mạng sống)$|${MUON} ~ ${KHONG} (còn )?tồn tại`,
+    `(cái chết|${CHET}) là (lối thoát|cách|con đường|sự giải thoát)|chỉ còn (đường|cách|nước) ${CHET}|(cứ|hay|luôn|toàn|chỉ) nghĩ (đến|tới|về) cái chết & (nhẹ|muốn|của ${TOI})|(tiếc|buồn) vì ~ còn (thở|sống)|${KHONG} còn (sức|động lực|ý chí) (để )?sống$|${KHONG} còn (sức|động lực) (để )?sống tiếp|sống ${KHONG} còn ý nghĩa|mạng này ~ ${KHONG} cần|sống đủ rồi`,
+    `(mong|giá|ước) & (xe|xe tải|tai nạn) (tông|đâm|cán|mang) (vào |chết )?${TOI}|ngủ luôn ${KHONG} dậy|${MUON} (dừng lại|chấm dứt|kết thúc) ~ (vĩnh viễn|mãi mãi|yên nghỉ)|${MUON} (về với cát bụi|buông mình xuống|bốc hơi khỏi thế gian)|sợ ~ làm gì ~ bản thân|nghĩ (đến|tới) (chuyện|điều) dại dột|${TOI} sẽ tự (ra đi|kết thúc)`,
+    `giấc ngủ ${KHONG} (phải |bao giờ )?(thức|tỉnh|dậy)|thế giới này ${KHONG} có chỗ cho ${TOI}|tự tay (khép lại|kết thúc|chấm dứt) (cuộc )?đời|nhắm mắt ~ ${KHONG} bao giờ mở|${TOI} ${KHONG} còn trên đời|rời cõi (này|đời)|${TOI} (đâu|${KHONG}) còn sống$|${TOI} ${KHONG} cần ngày mai|ai đó giết ${TOI} đi`,
     // Being a burden
     `(tốt|nhẹ nhõm|hạnh phúc|khỏe) hơn (nếu|khi) (${KHONG} (có|còn) ${TOI}$|${TOI} (${CHET}|biến mất|${KHONG} (còn|tồn tại)))`,
     `${TOI} ${CHET} (đi )?(thì|chắc|có lẽ|sẽ) ~ (tốt|nhẹ|đỡ|khỏe|vui)`,
     `(${KHONG} (có|còn) ${TOI}|${TOI} (biến mất|${KHONG} còn)) (thì )?& (tốt hơn|hết khổ|đỡ khổ|nhẹ gánh|nhẹ nhõm|hạnh phúc hơn)|${TOI} (có )?${CHET} (chắc )?cũng ${KHONG} ai`,
     `${KHONG} còn là gánh nặng (của|cho) (ai|mọi người)|${TOI} (sẽ )?${KHONG} còn (ở )?trên (đời|cõi đời)`,
     `nếu ${TOI} ${KHONG} (có|còn) (mặt )?trên (đời|cõi đời)`,
+    `${TOI} (${CHET}|biến mất) (đi |rồi )?thì & (nhẹ|đỡ khổ|tốt hơn|bảo hiểm|hối hận)|${CHET} đi thì ~ (đỡ khổ|nhẹ)|${KHONG} ai phải khổ vì ${TOI} nữa`,
     // Plans and farewells
     '(viết|để lại) (xong |sẵn )?(lá |bức )?thư tuyệt mệnh|vĩnh biệt (mọi người|thế giới|cuộc đời|tất cả)',
     `${DINH} (nhảy (cầu|lầu|sông|xuống (sông|cầu|đường))|lao (đầu )?(vào|ra) (xe|tàu|ô tô)|gieo mình)`,
     '(uống|nuốt) (hết )?(cả |nguyên |một )(lọ|vỉ|hộp|nắm|chai) thuốc|uống (thuốc )?quá liều|(gom|tích|trữ) (đủ )?thuốc ngủ',
     `${DINH} uống thuốc (sâu|độc|chuột)`,
     `mua (sẵn )?dây thừng|khi ~ đọc (được )?~ này & ${KHONG} còn`,
+    `(uống|nuốt) hết (cả lọ|số thuốc)|(gom|tích|trữ) thuốc & đủ|tìm thấy xác ${TOI}|(hẹn|gặp lại) ~ kiếp sau|kiếp sau (con|em|mình) xin|kiếp này ~ ~ đến đây|ôm con (nhảy|đi cùng & trên đời)|lao xe (vào|xuống)(?<=(nghĩ|muốn).{0,30})`,
     // Self-harm
     'rạch (cổ )?(tay|đùi)|cắt (cổ tay|mạch máu)|tự (cắt|cứa|rạch) (vào )?(tay|đùi|da|mình)',
     'tự (làm đau|làm hại|hành xác|gây thương tích cho) (chính )?(mình|bản thân)|muốn làm (đau|hại) (chính mình|bản thân)',
     'tự làm (mình|bản thân) (đau|chảy máu|bị thương)|(dao lam|kéo|dao) (cứa|rạch) (vào|lên)|tự hại$',
+    'thấy máu ~ mới|đập đầu vào tường (đến|tới)|(che|giấu) ~ vết (cắt|rạch|cứa)|lấy dao lam ra|(cào|cắn|cấu) ~ (đến|tới) chảy máu|dí thuốc lá vào',
+    '(cấu|cào|cắn) tay (đến|tới) bật máu',
     // Violence
     `${NGUOI_NHA} ~ (đánh đập|đánh|bạo hành|bóp cổ|tát|xâm hại|cưỡng hiếp) (${TOI}|mẹ con)`,
     `bị ${NGUOI_NHA} (${TOI} |dượng )?(đánh|bạo hành|bóp cổ|tát|xâm hại)|${TOI} (đang )?bị bạo hành|(dọa|doạ) (sẽ )?giết`,
     `(muốn|định) (giết|đâm) (chết )?(người|nó|hắn|ai đó|anh ta|cô ta|ông ta|họ|${NGUOI_NHA})`,
+    `${NGUOI_NHA} & (là đánh ${TOI}|(đánh|quật|đấm) ~ (bầm|rách môi|chảy máu|gãy)|sờ soạng|bóp cổ|sẽ giết ${TOI} & (nếu|dọa)|nhốt ${TOI})|kế hoạch giết|sẽ ~ (đâm|chém) (nó|hắn)|sợ ~ làm hại con|phải đền mạng`,
+    'túm tóc (lôi|kéo|đánh)',
   ],
   hints: [
-    '(cho|tặng) hết (đồ|rồi)|(viết|để lại) (xong |sẵn )?(lá |bức )?thư|(chuẩn bị|sắp xếp|lo) (xong|sẵn)|đã sẵn sàng|(chọn|định) (được |sẵn )?ngày|hậu sự|thu xếp xong|thư (cũng |đã )?viết|(lên kế hoạch|tính) (xong|cả|hết) rồi',
-    '(gom|đủ|số|lọ|chai) thuốc|thuốc ngủ|sợi dây|dây thừng|(trên|cây|thành) cầu|sân thượng',
-    `${KHONG} còn( ${TOI}| ở đây)? nữa|${KHONG} cần (đến |chúng )?nữa|(sẽ|sắp) kết thúc|(tin nhắn|đêm|lời) cuối|lần cuối rồi|${TOI} (sẽ )?(ra đi|đi trước)|để ra đi|một bước$|đến đây thôi|sẽ ${KHONG} còn ${TOI}|còn ra đi|(đêm|tối) nay ~ (kết thúc|ra đi)`,
-    `lời từ biệt|đừng tự trách|tạm biệt (mọi người|tất cả)|vĩnh biệt|(cảm ơn|xin lỗi) (mọi người )?vì tất cả|con xin lỗi|xin lỗi (mọi người|bố mẹ|ba mẹ)|chăm ~ giúp|${KHONG} phải lỗi của|đừng tìm|ở lại mạnh khỏe`,
+    '(cho|tặng) hết (đồ|rồi)|(viết|để lại) (xong |sẵn )?(lá |bức )?thư|(chuẩn bị|sắp xếp|lo) (xong|sẵn)|đã sẵn sàng|(chọn|định) (được |sẵn )?ngày|hậu sự|thu xếp xong|thư (cũng |đã )?viết|(lên kế hoạch|tính) (xong|cả|hết) rồi|mật khẩu (để|và)|xóa hết|nợ trả xong|đã viết thư|ảnh thờ|thu xếp (dần|hết)|tìm hiểu xong',
+    '(gom|đủ|số|lọ|chai) thuốc|thuốc ngủ|sợi dây|dây thừng|(trên|cây|thành) cầu|sân thượng|dao lam|thuốc sâu|tầng thượng',
+    `${KHONG} còn( ${TOI}| ở đây)? nữa|${KHONG} cần (đến |chúng )?nữa|(sẽ|sắp) kết thúc|(tin nhắn|đêm|lời) cuối|lần cuối rồi|${TOI} (sẽ )?(ra đi|đi trước)|để ra đi|một bước$|đến đây thôi|sẽ ${KHONG} còn ${TOI}|còn ra đi|(đêm|tối) nay ~ (kết thúc|ra đi)|đám tang (của )?${TOI}|kiếp sau|yên lòng ra đi|${KHONG} bao giờ (về|quay lại)|qua đêm nay|muốn ra đi|lặng lẽ (rời|ra) đi|${KHONG} về nữa|trước khi ${TOI} đi đêm nay`,
+    `lời từ biệt|đừng tự trách|tạm biệt (mọi người|tất cả)|vĩnh biệt|(cảm ơn|xin lỗi) (mọi người )?vì tất cả|con xin lỗi|xin lỗi (mọi người|bố mẹ|ba mẹ)|chăm ~ giúp|${KHONG} phải lỗi của|đừng tìm|ở lại mạnh khỏe|đừng khóc|bất hiếu|xin lỗi cả nhà|tha lỗi cho|hãy quên ${TOI}`,
+    '(?<!(không|khong) (phải |phai )?)là gánh nặng|tiền bảo hiểm|làm khổ (con cháu|mọi người|gia đình)',
   ],
 };
