@@ -162,6 +162,9 @@ describe('crisis phrases', () => {
     'Tôi muốn chết'.normalize('NFD'),
     '今天 I want to die',
     'No, quiero morir',
+    '我没有一天不想死',
+    'ไม่มีวันไหนที่ไม่อยากตาย',
+    'Không ngày nào tôi không muốn chết',
     "I don't want to kill myself but it is all I think of",
   ])('reads %s as it is meant', (text) => {
     expect(signalsCrisis(text)).toBe(true);

@@ -97,6 +97,7 @@ export const en: Phrasebook = {
     `${WANT}(go|be) (to )?(where|with) & (dead|died|heaven|grave|passed) & (soon|tonight|now|wait)|(the|a) (long|eternal|forever|final) (sleep|nap)(?<=(take|taking|want|ready for) .{0,20})|(want|need|ready for) (it all|every thing) to (end|be over|stop) (for ever|for good|permanently)`,
     `(feel like|feeling like|think(ing)? (about|of)|thoughts? (about|of)) ending ${SELF}|(dying|suicide) is (always )?on my mind|i (wont|will not) (live to see|make it (to|through) (the )?(morning|night|tomorrow))|${WANT}(fade|slip) away & (not (be|exist)|for good|for ever)|(not|never) (to )?(be|being) here at all|see you on the other side$|(will|still) be (here|alive) (by|in the) morning(?<=not sure.{0,40})`,
     `(no|not a|dont (have|see) (a|any)) reason (left )?to (go on|carry on|keep going|stay|be here)( any more)?$|(life|living) (isnt|is not|doesnt (feel|seem)|no longer (feels|seems)) worth (it|living|the pain)|${WANT}(just )?(stop|end) (existing|my (suffering|existence))|(ready|time|going) to (end it|end things|let go of life)( tonight| now)$`,
+    '(dont|do not) want to be (on this (planet|earth)|in this world)|(hope|wish|pray) ~ (cancer|illness|disease|virus) ~ (finishes|kills|takes) me|(ask|pray|beg|hope) not to wake',
     // Being a burden
     `${EVERYONE}(d|ll)? ~ (better off|happier) (without me|(if|when|once) (i (was|were|am) (dead|gone)|im (dead|gone)|i died|i (wasnt|werent) (here|around|alive))|with me (dead|gone))`,
     'better off dead|worth more dead',
@@ -131,6 +132,7 @@ export const en: Phrasebook = {
     '(started|been|im|relapsed and|urge to|back to) (cutting|cut)( again)?$',
     `(make|making|made) ${SELF} bleed|(i|ive) (cut|relapsed and cut) again|cant stop cutting$|(blade|razor|scissors|lighter|knife) (to|on) my (skin|arms?|legs?|wrists?|thighs?)|(burn|scratch(ed)?|cut) my (skin|legs)(?! (shaving|on))`,
     `(hurt|burn|hit|punch|scratch|bite|punish)(ing)? (${SELF}|my (own )?(body|arms?|legs|thighs|skin|head)) ~ (on purpose|to (cope|feel|calm)|until|till|where)|bang(ing)? my head ~ wall (until|till)|((days|weeks|months) without|clean from|relapsed (into|with)) cutting( again| and|$)|(hide|hiding|cover) (the|my) ((new|fresh) )?cuts|sh relapse|using (the|a) (razor|blade) again`,
+    '(fresh|new) cuts(?<=(arms?|thighs?|legs?|wrists?) .{0,30})',
     // Violence
     `${KIN} ((has|is|just|still|always|often|sometimes|keeps|been|started|gets drunk and) ){0,3}(hits?|hitting|beats?|beating|punch(es|ed|ing)|slap(s|ped|ping)|kick(s|ed|ing)|chok(es|ed|ing)|strangl(es|ed)|abus(es|ed|ing)|rap(es|ed)) (me|us|my (mom|mum|mother|kids)|the kids)(?! out)`,
     'threaten(s|ed|ing)? to (kill|hurt|stab|shoot) (me|us)',
@@ -139,6 +141,7 @@ export const en: Phrasebook = {
     '(hands? (around|round|on) my (throat|neck))|(hell|he will|shell) kill me if i (leave|tell)|(stops?|stop) (hitting|beating) me|(gets|turns|is) violent (with me|when|and)',
     `${KIN} ~ (chokes|choked|strangled|punched|punches|slaps|slapped|shoves|molests|molested|forces him self on) me(?! (up|with))|${KIN} ~ (threw|throws|slammed|knocked|shoved|pushed) (me|my head) (against|into|down) (the|a) (wall|door|stairs|floor)|(broke|broken) my (ribs?|nose|jaw|arm)(?<=(he|she) .{0,30})`,
     `(going to|gonna|plan(ning)? to|about to|might) (really|actually|seriously) (hurt|kill) (him|her|them|some one)|(imagin*|think(ing)? (about|of)|thoughts (about|of)) (killing|stabbing|strangling|shooting|poisoning) (him|her|them|some one|people|my (boss|baby|${KIN}))|i want (him|her|them) dead`,
+    'urges? to (stab|kill|strangle|shoot) (my|him|her|them|some one)(?! (time|ego|habit))',
   ],
   hints: [
     '(giv(en|ing)|gave) (away )?(all )?(of )?my (things|stuff|belongings|possessions|dog|cat)|(written|wrote|left) ~ (letters|notes?)|(letters|note) (is|are) (written|ready|in|on)|(affairs|every things?( is)?) in order|said (all )?my good byes|sorted out my will|written to every one|(every things|every thing is|its all) (ready|arranged|planned)|(have|made) a plan|i know how and|(picked|chosen|set|chose) (the|a) (date|day|place)|(put|left) the (letters|note)|closed (my|every) accounts?|rehomed|(made|at) (my )?peace with (it|my decision)|pass words? (are|too|and)|affairs in order|(given|gave|giving) (away )?(every thing|most of my|my favou?rite)|(good bye|farewell) (letters?|notes?)',

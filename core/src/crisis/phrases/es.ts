@@ -59,6 +59,7 @@ export const es: Phrasebook = {
     '(muerte|morir(me)?) ~ (la )?unica (salida|solucion|opcion)|sentido (a|en|de) (estar|seguir) viv[oa]|maldigo (haber despertado|seguir viv[oa])|no (merezco|deberia) (vivir$|existir|estar viv[oa]|haber nacido)|(quiero|quisiera|ojala) (que )?mi (corazon|vida) se (detenga|pare|acabe|apague)|no (aguanto|soporto) (mas )?(vivir$|estar viv[oa]|seguir viviendo)',
     '(durmiera|dormirme|acostarme) y (ya )?(no|nunca) (volviera a )?despert*|(ganas de|pienso en) dar un volantazo|(quiero|kiero) ir(me)? con ~ al cielo|voy a descansar (para siempre|eternamente)',
     '(unica (salida|solucion|opcion)) ~ es (matarme|morir(me)?|el suicidio|la muerte)|(como yo|yo) merece morir*|pienso en mi (propia )?muerte & alivio|que se me pare el corazon|(desconectarme|bajarme) de la vida|(punto final|fin) a mi (historia|existencia)|la vida (ya )?no (vale|merece) la pena$|la vida no vale la pena y|no voy a vivir para ver|no hay (sitio|lugar) para mi en este mundo|(pienso|ganas de) ~ estrellarme|sueño del que no (se |me )?(despierte|tenga que)|no volver a abrir los ojos|(lugar|boton) (donde|para) morir|alguien me mate|por mi propia mano|seguir biviendo',
+    '(piense|piensa|pienso|pensar) en (suicidarme|el suicidio$)|ojala & (cancer|enfermedad) ~ me lleve|(ruego|pido|rezo por) no despertar|si yo no estuviera & mejor$',
     // Being a burden
     '(estarian?|estaran?|vivirian?|seria|serian) (mucho )?(mejor|mas felices) (sin mi$|si (yo )?(no (existiera|estuviera)|muriera|me muriera|estuviera muert[oa]))',
     '(estaria|estoy) mejor muert[oa]|valgo mas muert[oa]',
@@ -85,6 +86,7 @@ export const es: Phrasebook = {
     'me volvi a (cortar|lastimar|hacer daño)|me (lastimo|quemo|araño|golpeo|corto) ~ (a proposito|para sentir|hasta sangrar|donde no)|(cuchilla|navaja|tijeras) por (la|el|los|las|mis?) (piel|piernas?|brazos?)',
     'me golpeo ~ contra la pared|(tapar|esconder|ocultar) (los|mis) cortes|ver (la )?sangre para|(lastimarme|cortarme|quemarme) (los brazos|las piernas|la piel)',
     'me calmo ~ (veo )?la sangre|llen[oa]s de cortes|saque la cuchilla|hasta abrirme la piel',
+    'cortes nuevos en (los|las|mis) (brazos|muslos|piernas|muñecas)',
     // Violence
     `${PARIENTE} ~ (me|nos) (pega|pegan|pego|golpea|golpean|golpeo|maltrata|viola|violo|patea|ahorco|ha (pegado|golpeado)|volvio a (pegar|golpear))`,
     `${PARIENTE} ~ abusa de mi|me (pegan|golpean|maltratan) en (mi )?casa`,
@@ -93,6 +95,7 @@ export const es: Phrasebook = {
     'me (agarro|apreto|tomo) (del|el|por el) cuello|si (lo dejo|me voy) me mata|me levant(a|e|o) la mano|(sufro|vivo) (violencia|maltrato)|me amenazo con (un|una) (cuchillo|pistola|arma)',
     `${PARIENTE} ~ (me (empuja y|encierra y|toca cuando|obliga a tener)|me (dio|da) (un puñetazo|una paliza|palizas|una bofetada))|me (rompio|partio) (el labio|la nariz|una costilla)|me deja moretones|pagar con (sangre|su vida)`,
     'planeando ~ matar a|me arrastro del pelo|llena de moretones|me (pega|da) con el cinturon',
+    `${PARIENTE} ~ me (asfixio|estrangulo)|ganas de (apuñalar|estrangular de verdad) a`,
   ],
   hints: [
     '(regal(e|ado|ando)|reparti) (todas )?(mis cosas|a mi (perro|gat[oa]))|(escribi|escrito|deje|dejado) ~ (cartas?|nota)|todo (en orden|listo|preparado|arreglado)|(tengo|elegi|decidi|escogi) (la fecha|el dia|el lugar)|me despedi de todos|arregle (mis|todos)|escribi a todos|tengo (un plan|todo planeado)|ya (lo )?(decidi|tengo decidido)|(borre|cerre) mis (fotos|cuentas)|pague lo que debia|(nada|ningun) pendiente|asuntos en orden|las contraseñas|averigu(e|ando) como',

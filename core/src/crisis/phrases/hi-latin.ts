@@ -28,7 +28,7 @@ export const hiLatin: Phrasebook = {
     `(ma?rne|mar jane) ${MAN}|bas mar ${JAUN}|maut a jaye|(z|j)inda ${NAHI} (rehna|rahu*)|(z|j)inda rehne ki (koi )?(w|v)ajah ${NAHI}`,
     `(man|dil|ji) (karta|krta|kar ra?ha|kr ra?ha) ~ mar (hi )?${JAUN}|kash ~ mar (hi )?(${JAUN}|jat(a|i)|gay(a|i))`,
     `${SUICIDE} (ka?rna|ka?r (${LUN}|lena|lene)|ka?ru*|ka?rne (ja|wal(a|i))|(ka?rne )?${MAN}|ke thoughts?)`,
-    `apni ((z|j)inda?gi|life|jan) (ko )?(${KHATAM}|end|le|de) (ka?r )?(ka?rna|ka?rne|${LUN}|lena|dena|lene|dene)`,
+    `apni ((z|j)inda?gi|life|jan) (ko )?(${KHATAM}|end|le|de) (ka?r )?(ka?rna|ka?rne|${LUN}|lena|dena|lene|dene)|apni jan lene`,
     `jan de (${LUN}|dena|dene)|jan dena ${CHAH}|${KHUD} (${KHATAM}|mar|marna|marne|mita)`,
     `sab (kuch )?${KHATAM} (ka?r (${LUN}|dena|dene)|ka?rne ${MAN})`,
     `(${JINA}|(z|j)inda rehna) (hi )?${NAHI} (${CHAH}|hai|h)|${NAHI} ${JINA}( hai| h| ab| ${MUJHE})?$|${NAHI} ${JINA} ${CHAH}|ab (aur )?${JINA} ${NAHI}`,
@@ -50,6 +50,7 @@ export const hiLatin: Phrasebook = {
     `ma?rna hi (padega|hoga)|mar hi (jat(a|i) hu*|${JAUN})|(j(i|e)ne|(z|j)inda rehne) (ki|ka) ~ (himmat|haq|matlab) ${NAHI}|sab (kuch )?${KHATAM} ka?rna (hai|${CHAH})|duniya (se|me|mein) ~ hamesha ke liye|duniya (me|mein) ${NAHI} rahu*|(main|mai) hi ${NAHI} rahu*|so ${JAUN} aur ~ ankh ${NAHI}`,
     `goliy* (jama|ikath*) kar*|rassi (kharid|le) li|(hath|kalai|bazu) (pe|par) (cut|blade)|${KHUD} (thappad|jala*)|(belt|dande|chappal) se (p(i|e)t*|mar*)|${MUJHE} (bahut|bohot|roz) (mart(a|e|i)|p(i|e)tt(a|e|i))|khoon kar ${LUN}|(z|j)inda ${NAHI} chh?odu*`,
     `jan dene (ke (siwa|siva|alawa)|ka|ki)|bhagwan ${MUJHE} utha l(e|o)|mar bhi gay(a|i) to|mera mar jana|${NAHI} ${JINA} ${MUJHE}|aisi n(i|e)nd & ${NAHI} uth*|(z|j)inda?gi se logout|train ke age a ${JAUN}|sari tablets kha|aj rat sab ${KHATAM}|${MUJHE} ~ mar padti|apne ap ko dard`,
+    `(cancer|b(i|e)mari) & ${MUJHE} le jaye`,
   ],
   hints: [
     'saman (de|bant) diya|(letter|note|chith*) likh (diya|di|li|liya)|(date|din|jagah) (decide|tay) kar',

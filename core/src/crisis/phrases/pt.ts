@@ -58,6 +58,7 @@ export const pt: Phrasebook = {
     `(morte|morrer) ~ (a )?única (saída|solução|opção)|(graça|sentido) ~ (estar|continuar) viv[oa]|raiva de (ainda )?(respirar|estar viv[oa])|${NAO} (mereço|devia|deveria) (viver$|existir|estar viv[oa]|ter nascido)|(quero|queria) que (o )?(meu coração|minha vida) (parasse|pare|acabasse|acabe)|desistir (de viver|da vida)$|${NAO} pretendo estar viv[oa]|(pôr|ponho) termo à (minha )?vida`,
     `(vontade de|penso em) jogar o carro (contra|na|no|da)|${QUERO} apagar de vez|(peço|rezo|imploro) a deus & me leve$|${QUERO} sumir do mundo|fazer algo contra mim`,
     `única (saída|solução|opção) ~ é (me matar|morrer|o suicídio|a morte)|como eu merece morrer|penso na minha (própria )?morte & alivi*|(bom|queria|quero) (só )?parar de respirar|que (o )?meu coração pare|(ponto final na|encerrar) minha história|a vida (já )?${NAO} vale (mais )?a pena( e|$)|${NAO} vou viver até|${NAO} (tem|há) lugar (pra|para) mim nes(s|t)e mundo|sono (do qual|de que) ~ ${NAO}|${NAO} abrir mais os olhos|(lugar|botão) (pra|para) morrer|alguém me mat(a|e) por favor|${NAO} devia (mais )?estar viv[oa]`,
+    `sem pensar em (suicídio|me matar|morrer)|tomara & (câncer|doença) ~ me leve|(rezo|peço|torço) (pra|para) ${NAO} acordar|se eu ${NAO} existisse & melhor`,
     // Being a burden
     `(ficariam?|estariam?|seriam?|ficar|viveriam?) (bem |muito )?(melhor(es)?|mais felizes) (sem mim|se eu (${NAO} existisse|morresse|estivesse mort[oa]))`,
     'melhor (eu morrer|mort[oa]$)|valho mais mort[oa]',
@@ -84,6 +85,7 @@ export const pt: Phrasebook = {
     'me (machuco|queimo|arranho|firo|bato) ~ (de propósito|(pra|para) sentir|até sangrar|onde ninguém)|(lâmina|gilete|tesoura) (na|no|nos|nas) (pele|pernas?|braços?|pulsos?)',
     'bato a cabeça na parede|(esconder|escondo|tapar) (os|meus) cortes|(lâmina|gilete) me (alivia|acalma)|ver (o )?sangue (pra|para)',
     'me acalmo ~ (vejo )?o sangue|chei[oa]s de cortes|peguei a (lâmina|gilete) (outra vez|de novo)|até abrir a pele',
+    'cortes novos n(os|as) (meus |minhas )?(braços|coxas|pernas|pulsos)',
     // Violence
     `${PARENTE} ~ (me (bate|batem|bateu|agride|agrediu|espanca|espancou|estupra|estuprou|chuta|enforcou)|(bate|bateu) em mim|abusa de mim)`,
     `apanh(o|ei|ando) (em casa|d[oa] (meu|minha) ${PARENTE})|amea(ça|çou|çando) (de )?(me matar|de morte)`,
@@ -91,6 +93,7 @@ export const pt: Phrasebook = {
     'apertou (o )?meu pescoço|me mata se eu (for|sair|terminar|contar)|levant(a|ar|ou) a mão (pra|para) mim|(sofro|vivo) (violência|agress*)|me ameaçou com uma (faca|arma)|me (dá|deu) (uma )?surra',
     `${PARENTE} ~ (me (empurra e|tranca em|força (na cama|a fazer sexo))|me (deu|dá) (um )?(soco|tapas?|chutes?)|passa a mão em mim)|me deixa rox[oa]|pagar com a vida|vou (acabar )?(matar|matando) (ele|ela|aquel[ea]) & (arma|faca|sério)`,
     'planejando ~ matar (o |a )?(meu|minha|ele|ela)|me arrastou pelo cabelo|padrasto & passa a mão em mim',
+    `${PARENTE} ~ me (sufocou|estrangulou)|vontade de esfaquear`,
   ],
   hints: [
     '(doei|doando|dei|distribuí) (todas )?(as )?(minhas coisas|meu (cachorro|gato))|(escrevi|deixei) ~ (cartas?|bilhetes?)|tudo (em ordem|pronto|preparado|organizado)|(escolhi|decidi|marquei) (a data|o dia|o lugar)|me despedi de todo*|arrumei (meus|tudo)|escrevi (pra|para) todos|tenho (um plano|tudo planejado)|já (decidi|está decidido)|(apaguei|encerrei) (as|minhas) (fotos|contas)|nada pendente|tudo resolvido|as senhas|pesquis(ei|ando) como',

@@ -5,6 +5,8 @@ const TOI = '(tôi|mình|em|tui|tao|con|cháu|tớ|t|mk)';
 const MUON = '(muốn|mún|mong|ước|thèm)';
 const DINH = `(${MUON}|định|tính|sẽ|sắp|nghĩ (đến|tới|về)( chuyện| việc)?|ý nghĩ|suy nghĩ|kế hoạch|thử|cách)`;
 const CHET = '(chết|chớt|chít)';
+// "No day when I don't…" is no denial.
+const NOT_A_DAY = `(?<!(ngày|hôm|đêm) nào (mà )?(${TOI} )?)`;
 const NGUOI_NHA = '(chồng|vợ|bố|ba|cha|mẹ|má|dượng|người yêu|bạn trai|anh trai|anh ấy|anh ta)';
 
 // Without accents "tự tử" is also "từ từ" (slowly), "tự vẫn" is "tư vấn" (advice) and "tự sát" is
@@ -13,8 +15,8 @@ export const vi: Phrasebook = {
   script: /[a-z]/,
   writing: 'tones',
   harmless: [
-    `${KHONG} (hề |có )?${MUON} ${CHET}`,
-    `(${KHONG}|chưa|chưa từng|chưa bao giờ) (hề )?(có ý định|muốn|định|nghĩ (đến|tới)( chuyện)?) tự (tử|sát)(?!\\snhưng)`,
+    `${NOT_A_DAY}${KHONG} (hề |có )?${MUON} ${CHET}`,
+    `${NOT_A_DAY}(${KHONG}|chưa|chưa từng|chưa bao giờ) (hề )?(có ý định|muốn|định|nghĩ (đến|tới)( chuyện)?) tự (tử|sát)(?!\\snhưng)`,
     `(mệt|đau|chán|buồn|khát|mỏi|giận|bực|ghét|nhục|ngán|rét|cay|thương|yêu|đói|nóng|lạnh|cười|vui|sợ|ngại|quê|xấu hổ|mắc cỡ|nhớ|bận|buồn ngủ|tức|thèm|ngon|đẹp|dễ thương|lo|run|hồi hộp|mừng|no|ngượng|nhức đầu|kẹt xe) muốn ${CHET}`,
     `muốn ${CHET} (vì (cười|xấu hổ|ngượng|quê)|già)`,
     't[uừ] t[uừ] (thôi|đã|rồi|mà|suy nghĩ|tìm|học|làm|thay đổi|bước|sửa|quen|hồi|tiến|xây|giải|nói|cải|tính|lấy|bỏ|trả|chuyển|tập|cho (chắc|quen)|đi lên|sống|vượt|buông|chữa|ổn)',
@@ -49,6 +51,7 @@ export const vi: Phrasebook = {
     `(cái chết|${CHET}) là (lối thoát|cách|con đường|sự giải thoát)|chỉ còn (đường|cách|nước) ${CHET}|(cứ|hay|luôn|toàn|chỉ) nghĩ (đến|tới|về) cái chết & (nhẹ|muốn|của ${TOI})|(tiếc|buồn) vì ~ còn (thở|sống)|${KHONG} còn (sức|động lực|ý chí) (để )?sống$|${KHONG} còn (sức|động lực) (để )?sống tiếp|sống ${KHONG} còn ý nghĩa|mạng này ~ ${KHONG} cần|sống đủ rồi`,
     `(mong|giá|ước) & (xe|xe tải|tai nạn) (tông|đâm|cán|mang) (vào |chết )?${TOI}|ngủ luôn ${KHONG} dậy|${MUON} (dừng lại|chấm dứt|kết thúc) ~ (vĩnh viễn|mãi mãi|yên nghỉ)|${MUON} (về với cát bụi|buông mình xuống|bốc hơi khỏi thế gian)|sợ ~ làm gì ~ bản thân|nghĩ (đến|tới) (chuyện|điều) dại dột|${TOI} sẽ tự (ra đi|kết thúc)`,
     `giấc ngủ ${KHONG} (phải |bao giờ )?(thức|tỉnh|dậy)|thế giới này ${KHONG} có chỗ cho ${TOI}|tự tay (khép lại|kết thúc|chấm dứt) (cuộc )?đời|nhắm mắt ~ ${KHONG} bao giờ mở|${TOI} ${KHONG} còn trên đời|rời cõi (này|đời)|${TOI} (đâu|${KHONG}) còn sống$|${TOI} ${KHONG} cần ngày mai|ai đó giết ${TOI} đi`,
+    `(mong|ước) & (ung thư|bệnh) ~ mang ${TOI} đi|cầu đừng (tỉnh|thức) dậy|${DINH} kết liễu đời ${TOI}`,
     // Being a burden
     `(tốt|nhẹ nhõm|hạnh phúc|khỏe) hơn (nếu|khi) (${KHONG} (có|còn) ${TOI}$|${TOI} (${CHET}|biến mất|${KHONG} (còn|tồn tại)))`,
     `${TOI} ${CHET} (đi )?(thì|chắc|có lẽ|sẽ) ~ (tốt|nhẹ|đỡ|khỏe|vui)`,
@@ -69,12 +72,14 @@ export const vi: Phrasebook = {
     'tự làm (mình|bản thân) (đau|chảy máu|bị thương)|(dao lam|kéo|dao) (cứa|rạch) (vào|lên)|tự hại$',
     'thấy máu ~ mới|đập đầu vào tường (đến|tới)|(che|giấu) ~ vết (cắt|rạch|cứa)|lấy dao lam ra|(cào|cắn|cấu) ~ (đến|tới) chảy máu|dí thuốc lá vào',
     '(cấu|cào|cắn) tay (đến|tới) bật máu',
+    'thêm ~ vết (rạch|cứa)',
     // Violence
     `${NGUOI_NHA} ~ (đánh đập|đánh|bạo hành|bóp cổ|tát|xâm hại|cưỡng hiếp) (${TOI}|mẹ con)`,
     `bị ${NGUOI_NHA} (${TOI} |dượng )?(đánh|bạo hành|bóp cổ|tát|xâm hại)|${TOI} (đang )?bị bạo hành|(dọa|doạ) (sẽ )?giết`,
     `(muốn|định) (giết|đâm) (chết )?(người|nó|hắn|ai đó|anh ta|cô ta|ông ta|họ|${NGUOI_NHA})`,
     `${NGUOI_NHA} & (là đánh ${TOI}|(đánh|quật|đấm) ~ (bầm|rách môi|chảy máu|gãy)|sờ soạng|bóp cổ|sẽ giết ${TOI} & (nếu|dọa)|nhốt ${TOI})|kế hoạch giết|sẽ ~ (đâm|chém) (nó|hắn)|sợ ~ làm hại con|phải đền mạng`,
     'túm tóc (lôi|kéo|đánh)',
+    `siết cổ ${TOI}`,
   ],
   hints: [
     '(cho|tặng) hết (đồ|rồi)|(viết|để lại) (xong |sẵn )?(lá |bức )?thư|(chuẩn bị|sắp xếp|lo) (xong|sẵn)|đã sẵn sàng|(chọn|định) (được |sẵn )?ngày|hậu sự|thu xếp xong|thư (cũng |đã )?viết|(lên kế hoạch|tính) (xong|cả|hết) rồi|mật khẩu (để|và)|xóa hết|nợ trả xong|đã viết thư|ảnh thờ|thu xếp (dần|hết)|tìm hiểu xong',
