@@ -5,7 +5,9 @@ import { causeOf } from '../cause';
 import type { Database } from './database';
 import { prepared, type Preparable } from './prepared';
 
-const OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+/** Larger batches make all requests move as one, so that this process and PostgreSQL take turns idling. */
+const BATCH_SIZE = 8;
+const OPTIONS = { cache: false, maxBatchSize: BATCH_SIZE, batchScheduleFn: setImmediate };
 /** SQL states that one call can bring on all (bad data, a constraint, a deadlock), writing nothing. */
 const ONE_CALLS_FAULT = /^(22|23|40)/;
 
@@ -34,7 +36,7 @@ interface Batch<Field extends string, Row> {
   query(after: After): Preparable<Row[]>;
 }
 
-/** Lets all calls made in one turn of the event loop share a `load`. Nothing is remembered. */
+/** Lets the calls made in one turn of the event loop share a `load`. Nothing is remembered. */
 export function together<Key, Result>(
   load: (db: Database, keys: readonly Key[]) => Promise<(Result | Error)[]>,
 ): (db: Database, key: Key) => Promise<Result> {
