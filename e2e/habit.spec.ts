@@ -1,4 +1,5 @@
 import { dailyPassage } from '@daily-wisdom/core/daily-word';
+import type { Route } from '@playwright/test';
 import { phoneOf, readJson, stringsOf } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -105,6 +106,27 @@ test('a launch fetches one guide, one language and one font before the word show
   expect(named(/\/(buddha|laozi|confucius|marcus-aurelius|krishna|jesus)-/)).toEqual(['krishna']);
   expect(named(/\/(ko|en|ja|zh|es|pt|hi|th|vi)-/)).toEqual(['en']);
   expect(named(/\/(\w+)\.\w+\.ttf/)).toEqual(['latin']);
+});
+
+test('the first script holds no list or animation, and nothing moves when the rest arrives', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.begin('krishna');
+  const first = await page.request.get(
+    await page.locator('script[defer]').evaluate((tag) => tag.src),
+  );
+  const script = await first.text();
+  expect(script.split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
+  expect(script.match(/onEndReachedThreshold|useNativeDriver/)?.[0]).toBeUndefined();
+
+  const shell = new Promise<Route>((hold) => void page.route('**/shell-*.js', hold));
+  await page.reload();
+  await expect(phone.passage).toBeVisible();
+  const firstSight = await page.screenshot();
+  await (await shell).continue();
+  await phone.settled();
+  await expect.poll(async () => firstSight.equals(await page.screenshot())).toBe(true);
 });
 
 test('the longest passages fill Today with nothing to scroll on to', async ({ page, server }) => {

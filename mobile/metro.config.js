@@ -12,18 +12,20 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// NativeWind's runtime requires React Native whole, which in a browser builds every list, touchable
-// and animation before the first frame. It is handed only what this app uses.
-const NATIVEWIND_RUNTIME = /react-native-css-interop[/\\]dist[/\\]runtime[/\\]/;
-const WEB_STAND_INS = {
-  './components': `${__dirname}/lib/nativewind/components.ts`,
+// In a browser, these imports would bring far more into the first script than the app uses.
+const NATIVEWIND = /react-native-css-interop[/\\]dist[/\\]runtime[/\\]/;
+const WEB_STAND_INS = [
+  { name: './components', from: NATIVEWIND, file: 'nativewind-components' },
   // Babel has already renamed `react-native`.
-  'react-native-web/dist/index': `${__dirname}/lib/nativewind/react-native.ts`,
-};
+  { name: 'react-native-web/dist/index', from: NATIVEWIND, file: 'nativewind-react-native' },
+  { name: 'react-native-svg', from: /lucide-react-native|^(?!.*node_modules)/, file: 'svg' },
+];
 config.resolver.resolveRequest = (context, name, platform) => {
   const standIn =
-    platform === 'web' && NATIVEWIND_RUNTIME.test(context.originModulePath) && WEB_STAND_INS[name];
-  return context.resolveRequest(context, standIn || name, platform);
+    platform === 'web' &&
+    WEB_STAND_INS.find((rule) => rule.name === name && rule.from.test(context.originModulePath));
+  const target = standIn ? `${__dirname}/lib/web-stand-ins/${standIn.file}.ts` : name;
+  return context.resolveRequest(context, target, platform);
 };
 
 module.exports = withNativeWind(config, {

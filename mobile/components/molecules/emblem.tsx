@@ -1,7 +1,7 @@
 import type { GuideId } from '@daily-wisdom/core/guides';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 import { usePalette } from '@/lib/palette';
 
 /** A lotus, water, bamboo, a column, a peacock feather and an oil lamp, on a 48-point grid. */

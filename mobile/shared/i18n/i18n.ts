@@ -26,6 +26,7 @@ export const LOCALES: ByLanguage<() => Promise<{ default: object }>> = {
 void i18next.use(initReactI18next).init({
   resources: {},
   fallbackLng: false,
+  load: 'currentOnly',
   initAsync: false,
   interpolation: { escapeValue: false },
 });

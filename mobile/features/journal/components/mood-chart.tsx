@@ -2,7 +2,7 @@ import { LANGUAGE_DETAILS } from '@daily-wisdom/core/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { Circle, Line, Svg } from 'react-native-svg';
 import { MOODS } from '@/components/molecules/mood-picker';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

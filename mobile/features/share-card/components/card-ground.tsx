@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 import type { CardBackground } from '@/database/card/types';
 import { backgroundOf } from '../model/backgrounds';
 import { BLEED } from '../model/engraving';

@@ -1,7 +1,7 @@
 import type { GuideId } from '@daily-wisdom/core/guides';
 import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { Emblem } from '@/components/molecules/emblem';
 import { usePalette } from '@/lib/palette';
 

@@ -1,4 +1,5 @@
-// The components that take class names in a browser. Metro puts this in place of NativeWind's list.
+// The components that take class names in a browser. NativeWind's own list builds every list,
+// touchable and animation before the first frame.
 import { cssInterop } from 'nativewind';
 import { Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 
