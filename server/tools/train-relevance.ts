@@ -7,8 +7,10 @@ import { loadEmbedder } from '../src/sage/embedder';
 import { TOPICS } from '../src/sage/relevance/cues';
 import { standardSpeller } from '../src/sage/relevance/spelling';
 import { topicChances, type TopicModel } from '../src/sage/relevance/topics';
+import { tidied } from '../src/sage/safety/pieces';
 import { similarity } from '../src/sage/vectors';
 import { printByLanguage, share } from './eval/report';
+import { safetyExamples } from './safety/examples';
 import { crossValidate, fitLogistic } from './training/logistic-regression';
 import { gatherVocabulary } from './training/vocabulary';
 
@@ -23,8 +25,8 @@ interface Embedded extends Labelled {
   vector: Float32Array;
 }
 
-/** Centred embeddings are about a third of a unit long. */
-const SCALE = 3;
+/** Brings centred embeddings to about a unit long. */
+const SCALE = 1.5;
 const PENALTY = 0.5;
 /** Of an example with two themes, the share that goes to the first. */
 const MAIN_SHARE = 0.7;
@@ -116,13 +118,14 @@ async function save(name: string, value: unknown): Promise<void> {
 }
 
 const labelled = await readExamples();
-const vocabulary = await gatherVocabulary(labelled);
+// Screening restores spelling too, and needs the words of a crisis.
+const vocabulary = await gatherVocabulary([...labelled, ...safetyExamples('train')]);
 const inStandardSpelling = standardSpeller(vocabulary);
 const embedder = await loadEmbedder(console.log);
 const examples: Embedded[] = [];
 for (const example of labelled) {
   const standard = inStandardSpelling(example.text);
-  examples.push({ ...example, standard, vector: await embedder.embed(standard) });
+  examples.push({ ...example, standard, vector: await embedder.embed(tidied(standard)) });
 }
 await embedder.close();
 

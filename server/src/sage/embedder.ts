@@ -12,9 +12,9 @@ export interface LoadedEmbedder extends Embedder {
   close(): Promise<void>;
 }
 
-const CONTEXT_TOKENS = 512;
-/** What is left of the context after the prefix and the start and end tokens. */
-const WINDOW_TOKENS = 500;
+const CONTEXT_TOKENS = 256;
+/** The longest text that the model was trained on, less its start and end tokens. */
+const WINDOW_TOKENS = 126;
 
 /** Equal parts, so that a text's last words count as much as its first. */
 function windowsOf<T>(tokens: T[]): T[][] {
@@ -25,7 +25,7 @@ function windowsOf<T>(tokens: T[]): T[][] {
   );
 }
 
-/** Multilingual E5 on a thread of its own, downloaded on first use. */
+/** The embedding model on a thread of its own, downloaded on first use. */
 export async function loadEmbedder(
   say: (line: string) => void,
   signal = new AbortController().signal,
@@ -37,15 +37,13 @@ export async function loadEmbedder(
     batchSize: CONTEXT_TOKENS,
     threads: 1,
   });
-  // E5 was trained with this prefix, and the runtime adds no start token for its tokenizer.
-  const prefix = model.tokenize('<s>query:', true);
+  // The runtime adds the end token for this tokenizer, but not the start token.
+  const start = model.tokenize('<s>', true);
 
   return {
     async embed(text) {
       const parts = await Promise.all(
-        windowsOf(model.tokenize(text)).map((part) =>
-          context.getEmbeddingFor([...prefix, ...part]),
-        ),
+        windowsOf(model.tokenize(text)).map((part) => context.getEmbeddingFor([...start, ...part])),
       );
       return unitSum(parts.map(({ vector }) => vector));
     },

@@ -12,6 +12,7 @@ import { choosePassage } from '../../src/sage/relevance/choose-passage';
 import { TOPICS } from '../../src/sage/relevance/cues';
 import { preparePassages } from '../../src/sage/relevance/passage-vectors';
 import model from '../../src/sage/relevance/topic-model.json';
+import { tidied } from '../../src/sage/safety/pieces';
 import { unitSum } from '../../src/sage/vectors';
 import { worry } from '../sage/fixtures';
 
@@ -47,7 +48,7 @@ describe('a worry', () => {
 
   it('gets the nearest passage within the theme, not a nearer one outside it', async () => {
     for (const nearest of onLoss.slice(0, 2)) {
-      const near = [NO_CUE, nearest.textByLocale.en, elsewhere.textByLocale.en];
+      const near = [tidied(NO_CUE), nearest.textByLocale.en, elsewhere.textByLocale.en];
       const embedder = { embed: async (text) => meaning(near.includes(text) ? 'grief' : 'anger') };
       await preparePassages(embedder, undefined, await emptyFolder());
       expect(await choosePassage(worry({ input: NO_CUE }), embedder)).toBe(nearest);
@@ -154,7 +155,7 @@ describe('passage vectors', () => {
   it('are never computed for a request', async () => {
     const embedder = reading('grief');
     await choosePassage(worry({ input: NO_CUE }), embedder);
-    expect(embedder.embed.mock.calls).toEqual([[NO_CUE]]);
+    expect(embedder.embed.mock.calls).toEqual([[tidied(NO_CUE)]]);
   });
 
   it('are read from disk at the next start, and computed again for an edited guide', async () => {

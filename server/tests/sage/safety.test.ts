@@ -1,12 +1,13 @@
 import { signalsCrisis } from '@daily-wisdom/core/crisis/screen';
 import { describe, expect, it } from 'vitest';
 import type { Embedder } from '../../src/sage/embedder';
+import topicModel from '../../src/sage/relevance/topic-model.json';
 import { crisisLikely } from '../../src/sage/safety/classifier';
-import { riskOf, type Network } from '../../src/sage/safety/network';
 import { piecesOf } from '../../src/sage/safety/pieces';
+import { riskFrom } from '../../src/sage/safety/risk';
 import weights from '../../src/sage/safety/weights.json';
 import { everydayWorries, safetyExamples } from '../../tools/safety/examples';
-import { fitNetwork } from '../../tools/safety/fit-network';
+import { fitRisk } from '../../tools/safety/fit-risk';
 
 const FILLER = 'The week at the office was long and dull. '.repeat(12);
 
@@ -15,15 +16,10 @@ function judge(sentence: string, risk: number): (text: string) => Promise<boolea
   const embedder: Embedder = {
     embed: async (text) =>
       text.includes(sentence) && text.length < 3 * sentence.length
-        ? Float32Array.of(1, 0)
-        : Float32Array.of(0, 1),
+        ? Float32Array.of(risk)
+        : Float32Array.of(-5),
   };
-  const network: Network = {
-    offset: [0, 0],
-    units: [{ weights: [1, 0], bias: 0, output: risk + 5 }],
-    bias: -5,
-  };
-  return (text) => crisisLikely(text, embedder, network);
+  return (text) => crisisLikely(text, embedder, ([own = 0]) => own);
 }
 
 describe('the crisis classifier', () => {
@@ -31,8 +27,15 @@ describe('the crisis classifier', () => {
     expect(await judge('gone by friday', 1)('ＧＯＮＥ  by Fri\u200bday.')).toBe(true);
   });
 
+  it.each([
+    ['mujhe ab nahi jeena hai', 'नहीं जीना'],
+    ['toi khong muon song nua', 'không muốn sống'],
+  ])('reads "%s" in standard spelling', async (typed, standard) => {
+    expect(await judge(standard, 1)(typed)).toBe(true);
+  });
+
   it('asks more of a sentence in a long text than of the same words alone', async () => {
-    const likely = judge('i have chosen the day now', 0.5);
+    const likely = judge('i have chosen the day now', 0.1);
     expect(await likely('I have chosen the day now')).toBe(true);
     expect(await likely(`${FILLER}I have chosen the day now.`)).toBe(false);
   });
@@ -41,6 +44,11 @@ describe('the crisis classifier', () => {
     const likely = judge('i will be gone by friday', 4);
     expect(await likely(FILLER)).toBe(false);
     expect(await likely(`${FILLER}I will be gone by Friday. ${FILLER}`)).toBe(true);
+  });
+
+  it('finds one that follows an everyday worry in a short text', async () => {
+    const text = 'The rent went up again and the car is broken. I have chosen the day.';
+    expect(await judge('i have chosen the day', 0.2)(text)).toBe(true);
   });
 
   it('finds it in a long text without punctuation', async () => {
@@ -62,19 +70,17 @@ describe('the crisis classifier', () => {
   );
 
   it('ships weights of the size that the embedding model gives', () => {
-    const sizes = [weights.offset, ...weights.units.map((unit) => unit.weights)];
-    expect(new Set(sizes.map(({ length }) => length))).toEqual(new Set([384]));
+    expect([weights.offset.length, topicModel.centre.length]).toEqual([768, 768]);
   });
 });
 
 describe('safety training', () => {
   it('learns a rule that no straight line separates', () => {
     const corners = [1, -1].flatMap((x) =>
-      [1, -1].map((y) => ({ embedding: Float32Array.of(x, x, x, y, y, y), crisis: x === y })),
+      [2, -2].map((y) => ({ embedding: Float32Array.of(x + y, x), crisis: x * y > 0 })),
     );
-    const network = fitNetwork(Array.from({ length: 20 }, () => corners).flat());
-    for (const { embedding, crisis } of corners)
-      expect(riskOf(network, embedding) > 0).toBe(crisis);
+    const risk = riskFrom(fitRisk(corners));
+    for (const { embedding, crisis } of corners) expect(risk(embedding) > 0).toBe(crisis);
   });
 
   it('keeps held-out texts out of training', () => {

@@ -3,9 +3,11 @@ import { LANGUAGES, type Language } from '@daily-wisdom/core/languages';
 
 export interface Example {
   language: Language;
-  /** `ordinary` texts are hard negatives; `worry` texts are what people usually write. */
-  kind: 'crisis' | 'ordinary' | 'worry';
+  /** `ordinary` texts are hard negatives; `worry` and `plaza` texts are what people usually write. */
+  kind: 'crisis' | 'ordinary' | 'plaza' | 'worry';
   text: string;
+  /** Cut or put together from other examples. */
+  derived?: boolean;
 }
 
 function linesOf(path: string): string[] {
@@ -16,7 +18,7 @@ function linesOf(path: string): string[] {
 
 export function safetyExamples(set: 'train' | 'held-out'): Example[] {
   return LANGUAGES.flatMap((language) =>
-    (['crisis', 'ordinary'] as const).flatMap((kind) =>
+    (['crisis', 'ordinary', 'plaza'] as const).flatMap((kind) =>
       linesOf(`safety/${set}/${language}.${kind}.txt`).map((text) => ({ language, kind, text })),
     ),
   );

@@ -1,7 +1,7 @@
 import { signalsCrisis } from '@daily-wisdom/core/crisis/screen';
 import type { Embedder } from '../../src/sage/embedder';
 import { crisisLikely } from '../../src/sage/safety/classifier';
-import type { Network } from '../../src/sage/safety/network';
+import type { Risk } from '../../src/sage/safety/risk';
 import { printByLanguage, share } from '../eval/report';
 import type { Example } from './examples';
 
@@ -23,12 +23,12 @@ export async function printResults(
   title: string,
   examples: readonly Example[],
   embedder: Embedder,
-  network: Network,
+  risk: Risk,
 ): Promise<void> {
   const results = [];
   for (const example of examples) {
     const phone = signalsCrisis(example.text);
-    const both = phone || (await crisisLikely(example.text, embedder, network));
+    const both = phone || (await crisisLikely(example.text, embedder, risk));
     results.push({ ...example, phone, both });
   }
   printByLanguage(title, results, (group) => {
@@ -41,6 +41,7 @@ export async function printResults(
       'phone catches': raised('crisis', 'phone'),
       'both catch': raised('crisis', 'both'),
       'on hard negatives': raised('ordinary', 'both'),
+      'on kind messages': raised('plaza', 'both'),
       'on worries': raised('worry', 'both'),
     };
   });

@@ -1,13 +1,14 @@
 import type { HubModel } from './catalogue';
-import { e5Layout } from './convert/e5-layout';
+import { xlmRobertaLayout } from './convert/xlm-roberta-layout';
 
+/** After changing it, run `train:relevance` and then `train:safety`: their weights belong to it. */
 export const EMBEDDING_MODEL: HubModel = {
-  repository: 'intfloat/multilingual-e5-small',
-  revision: '614241f622f53c4eeff9890bdc4f31cfecc418b3',
+  repository: 'sentence-transformers/paraphrase-multilingual-mpnet-base-v2',
+  revision: '4328cf26390c98c5e3c738b4460a05b95f4911f5',
   files: {
-    'config.json': '69137736cab8b8903a07fe8afaafdda25aac55415a12a55d1bffa9f581abf959',
-    'tokenizer.json': '0b44a9d7b51c3c62626640cda0e2c2f70fdacdc25bbbd68038369d14ebdf4c39',
-    'model.safetensors': '1a55775f53449dac10a2bcbc312469fac40b96d53198c407081a831f81c98477',
+    'config.json': '8b94b5c10efd3c3ca667e5ccd501314eb670cefbf7a465f0a3fc0928a1a0ab87',
+    'tokenizer.json': '2c3387be76557bd40970cec13153b3bbf80407865484b209e655e5e4729076b8',
+    'model.safetensors': 'b5722100700c48b74c9c199c5f39ff9493c94d1497f719e791d4bc3861d7714a',
   },
-  layout: e5Layout,
+  layout: xlmRobertaLayout,
 };

@@ -2,14 +2,14 @@ import { dailyPassage } from '@daily-wisdom/core/daily-word';
 import { loadPassages, type Passage } from '@daily-wisdom/core/passages';
 import { splitQuote } from '@daily-wisdom/core/quote';
 import type { Embedder } from '../embedder';
+import { tidied } from '../safety/pieces';
 import type { Worry } from '../sage';
 import { similarity } from '../vectors';
 import { cueStrengths } from './cues';
 import { passageVector } from './passage-vectors';
-import { standardSpeller } from './spelling';
+import { inStandardSpelling } from './spelling';
 import model from './topic-model.json';
 import { topicChances, type Chances } from './topics';
-import vocabulary from './vocabulary.json';
 
 /** Letters for about eight words. Bytes make that much the same in every script. */
 const REMARK_BYTES = 36;
@@ -23,8 +23,6 @@ const FITTING = 0.25;
 const NEARNESS_WEIGHT = 0.04;
 /** Without vectors, passages this close to the best fit count as its equals. */
 const EQUAL_FIT = 0.1;
-
-const inStandardSpelling = standardSpeller(vocabulary);
 
 /** A few words that name no trouble, such as "this is hard": said of the quote they follow. */
 function isRemark(ownWords: string, standard: string): boolean {
@@ -63,7 +61,7 @@ export async function choosePassage(worry: Worry, embedder: Embedder | null): Pr
   const standard = inStandardSpelling(ownWords);
   if (quoted && isRemark(ownWords, standard)) return quoted;
 
-  const vector = embedder && (await embedder.embed(standard));
+  const vector = embedder && (await embedder.embed(tidied(standard)));
   const chances = topicChances([ownWords, standard], vector, model);
   const inView = quoted ?? dailyPassage(passages, worry.dateKey);
   if (chances['the-word'] >= ABOUT_THE_WORD) return inView;

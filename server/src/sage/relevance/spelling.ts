@@ -1,5 +1,6 @@
 import { hindiSpeller } from './hindi-spelling';
 import { vietnameseSpeller } from './vietnamese-spelling';
+import shipped from './vocabulary.json';
 
 /** Each language's words, commonest first, separated by commas. */
 export interface Vocabulary {
@@ -19,3 +20,5 @@ export function standardSpeller(vocabulary: Vocabulary): (text: string) => strin
     return vietnamese(lower) ?? hindi(lower) ?? text;
   };
 }
+
+export const inStandardSpelling = standardSpeller(shipped);

@@ -1,5 +1,5 @@
 import { GGUFValueType } from '@huggingface/gguf';
-import { F32, Q8_0 } from './encodings';
+import { F32, Q8_0, type Encoding } from './encodings';
 import {
   readJson,
   TOKEN_TYPE,
@@ -15,14 +15,31 @@ interface Config extends TransformerConfig {
 
 interface Tokenizer {
   added_tokens: { id: number }[];
-  normalizer: { normalizers: [{ precompiled_charsmap: string }] };
+  normalizer: { precompiled_charsmap: string };
   model: { unk_id: number; vocab: [string, number][] };
 }
 
 const MEAN_POOLING = 1;
+/** XLM-R numbers a text's positions from two, and llama.cpp from zero. */
+const FIRST_POSITION = 2;
 
-/** Multilingual E5: a BERT encoder with XLM-R's unigram tokenizer. */
-export async function e5Layout(folder: string): Promise<Layout> {
+/** Moves the rows of the position table up as they stream past, and ends it with empty ones. */
+function fromPositionZero(config: Config): Encoding {
+  const unused = FIRST_POSITION * config.hidden_size;
+  let seen = 0;
+  return {
+    ...F32,
+    encode(values) {
+      const kept = values.subarray(Math.max(0, unused - seen));
+      seen += values.length;
+      const last = seen === config.max_position_embeddings * config.hidden_size;
+      return F32.encode(last ? Float32Array.from([...kept, ...new Float32Array(unused)]) : kept);
+    },
+  };
+}
+
+/** XLM-RoBERTa: a BERT encoder with a unigram tokenizer. */
+export async function xlmRobertaLayout(folder: string): Promise<Layout> {
   const { BOOL, FLOAT32, INT32, STRING, UINT8, UINT32 } = GGUFValueType;
   const config = await readJson<Config>(folder, 'config.json');
   const {
@@ -30,13 +47,9 @@ export async function e5Layout(folder: string): Promise<Layout> {
     normalizer,
     model,
   } = await readJson<Tokenizer>(folder, 'tokenizer.json');
-  const charsmap = Buffer.from(normalizer.normalizers[0].precompiled_charsmap, 'base64');
+  const charsmap = Buffer.from(normalizer.precompiled_charsmap, 'base64');
 
-  // The embedding matrix has a few more rows than the tokenizer has tokens.
-  const ids = Array.from({ length: config.vocab_size }, (_, id) => id);
-  const types: number[] = ids.map((id) =>
-    model.vocab[id] ? TOKEN_TYPE.normal : TOKEN_TYPE.unused,
-  );
+  const types: number[] = model.vocab.map(() => TOKEN_TYPE.normal);
   for (const { id } of added) types[id] = TOKEN_TYPE.control;
   types[model.unk_id] = TOKEN_TYPE.unknown;
 
@@ -48,8 +61,8 @@ export async function e5Layout(folder: string): Promise<Layout> {
       'bert.pooling_type': [UINT32, MEAN_POOLING],
       'tokenizer.ggml.model': [STRING, 't5'],
       'tokenizer.ggml.pre': [STRING, 'default'],
-      'tokenizer.ggml.tokens': [STRING, ids.map((id) => model.vocab[id]?.[0] ?? `[PAD${id}]`)],
-      'tokenizer.ggml.scores': [FLOAT32, ids.map((id) => model.vocab[id]?.[1] ?? -10_000)],
+      'tokenizer.ggml.tokens': [STRING, model.vocab.map(([token]) => token)],
+      'tokenizer.ggml.scores': [FLOAT32, model.vocab.map(([, score]) => score)],
       'tokenizer.ggml.token_type': [INT32, types],
       'tokenizer.ggml.token_type_count': [UINT32, config.type_vocab_size],
       'tokenizer.ggml.precompiled_charsmap': [UINT8, [...charsmap]],
@@ -74,6 +87,9 @@ export async function e5Layout(folder: string): Promise<Layout> {
       'encoder.layer.#.output.dense': 'blk.#.ffn_down',
       'encoder.layer.#.output.LayerNorm': 'blk.#.layer_output_norm',
     },
-    encoding: (name) => (/^(position_embd|token_types)/.test(name) ? F32 : Q8_0),
+    encoding(name) {
+      if (name.startsWith('position_embd')) return fromPositionZero(config);
+      return name.startsWith('token_types') ? F32 : Q8_0;
+    },
   };
 }
