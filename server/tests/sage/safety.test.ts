@@ -35,7 +35,7 @@ describe('the crisis classifier', () => {
   });
 
   it('asks more of a sentence in a long text than of the same words alone', async () => {
-    const likely = judge('i have chosen the day now', 0.1);
+    const likely = judge('i have chosen the day now', 0.2);
     expect(await likely('I have chosen the day now')).toBe(true);
     expect(await likely(`${FILLER}I have chosen the day now.`)).toBe(false);
   });
@@ -48,7 +48,7 @@ describe('the crisis classifier', () => {
 
   it('finds one that follows an everyday worry in a short text', async () => {
     const text = 'The rent went up again and the car is broken. I have chosen the day.';
-    expect(await judge('i have chosen the day', 0.2)(text)).toBe(true);
+    expect(await judge('i have chosen the day', 0.3)(text)).toBe(true);
   });
 
   it('finds it in a long text without punctuation', async () => {

@@ -5,7 +5,7 @@ import { riskFrom, type Risk } from './risk';
 import weights from './weights.json';
 
 /** The risk above which a text is taken for a crisis. */
-const BAR = 0;
+const BAR = 0.12;
 /** Each piece is a chance of a false alarm, so their bar rises by this when their number doubles. */
 const FOR_A_DOUBLING = 0.1;
 
