@@ -45,7 +45,7 @@ function principalAxes(vectors: readonly Float32Array[]): Float32Array[] {
     Float32Array.from(vectors, (vector) => vector[at] ?? 0),
   );
   const covariance = columns.map((a) => Float32Array.from(columns, (b) => dot(a, b)));
-  let axes = covariance.slice(0, AXES);
+  let axes: Float32Array[] = covariance.slice(0, AXES);
   for (let round = 0; round < AXIS_ROUNDS; round += 1) {
     axes = orthonormal(axes.map((axis) => Float32Array.from(covariance, (row) => dot(row, axis))));
   }
