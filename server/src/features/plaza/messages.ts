@@ -6,7 +6,7 @@ import { PLAZA_LENGTH, POSTS_PER_DAY } from '@daily-wisdom/core/limits';
 import type { Context } from '../../context';
 import { batched, place } from '../../db/batched';
 import type { Database } from '../../db/database';
-import type { UserRow } from '../../db/schema';
+import { warmth, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { countedDay, endOfDay } from '../account/calendar';
 import { needsSupportFirst } from '../answers/screening';
@@ -75,7 +75,7 @@ const addWarmth = batched({
   query: (after) =>
     after({
       added: sql`
-        insert into warmth (user_id, message_id)
+        insert into ${warmth} (user_id, message_id)
         select user_id, id from asked join plaza_messages on id = message_id and ${isVisible}
         on conflict do nothing returning message_id`,
       warmed: sql`

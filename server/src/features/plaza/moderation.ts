@@ -5,6 +5,7 @@ import { batched, place, together } from '../../db/batched';
 import type { Database } from '../../db/database';
 import { jsonRows } from '../../db/json';
 import { prepared } from '../../db/prepared';
+import { reports } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { isVisible, PAGE_LENGTH, PUBLIC_COLUMNS } from './feed';
 
@@ -18,7 +19,7 @@ const addReport = batched({
     after({
       // The lock makes a report wait for a ruling in progress, and see its result.
       filed: sql`
-        insert into reports (message_id, reporter_id, reason)
+        insert into ${reports} (message_id, reporter_id, reason)
         select id, reporter_id, reason from asked join plaza_messages on id = message_id
         where ${isVisible} for no key update of plaza_messages
         on conflict do nothing returning message_id`,
