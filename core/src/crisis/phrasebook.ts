@@ -31,6 +31,7 @@ const SET_ASIDE = '#';
 const IN_CLAUSE = `[^${PAUSE}${FULL_STOP}${SET_ASIDE}]`;
 const WORD = `[${LETTERS}0-9]{1,20}`;
 const TOKEN = /\\.|\[[^\]]+\]| ?[~&] ?|[à-ɏḀ-ỹ]|\((?!\?)|[ _*]/g;
+const PHRASES_IN_A_PATTERN = 30;
 const ACCENTED = /^[à-ɏḀ-ỹ]/;
 
 function hasWordEdges({ writing }: Phrasebook): boolean {
@@ -66,16 +67,23 @@ function compile(book: Phrasebook, phrases: readonly string[], space: string): R
   return new RegExp(edged ? `(?<![${LETTERS}])(?:${source})(?![${LETTERS}])` : source, 'gm');
 }
 
+/** V8 stops optimising a pattern of over 20,000 characters, and it runs a hundred times slower. */
+function inGroups(phrases: readonly string[]): string[][] {
+  return Array.from({ length: Math.ceil(phrases.length / PHRASES_IN_A_PATTERN) }, (_, group) =>
+    phrases.slice(group * PHRASES_IN_A_PATTERN, (group + 1) * PHRASES_IN_A_PATTERN),
+  );
+}
+
 function compileBook(book: Phrasebook): (text: string) => boolean {
   const spaceOrPause = `[ ${PAUSE}]`;
   const harmless = compile(book, book.harmless, ' ');
-  const danger = compile(book, book.danger, spaceOrPause);
+  const danger = inGroups(book.danger).map((phrases) => compile(book, phrases, spaceOrPause));
   const hints = book.hints.map((hint) => compile(book, [hint], spaceOrPause));
   return (text) => {
     const spaced = book.writing === 'unspaced' ? text.replace(/ /g, '') : text;
     const rest = spelt(book, spaced).replace(harmless, SET_ASIDE);
     const found = (phrases: RegExp): boolean => rest.search(phrases) >= 0;
-    return found(danger) || hints.filter(found).length >= 2;
+    return danger.some(found) || hints.filter(found).length >= 2;
   };
 }
 
