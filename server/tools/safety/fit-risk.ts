@@ -1,5 +1,6 @@
 import { BYTE_SCALE, likeness, pointOf, type RiskModel } from '../../src/sage/safety/risk';
 import { unitSum } from '../../src/sage/vectors';
+import { shuffled } from '../training/shuffled';
 
 export interface Embedded {
   embedding: Float32Array;
@@ -12,13 +13,6 @@ const AXIS_ROUNDS = 8;
 const EPOCHS = 8;
 /** How readily a text is left on the wrong side, rather than bending the border around it. */
 const SLACK = 0.2;
-
-function shuffled<T>(items: readonly T[], seed: number): T[] {
-  let state = seed * 7919;
-  const ranks = items.map(() => (state = (state * 48_271) % 2_147_483_647));
-  const ranked = [...items.entries()].sort(([a], [b]) => (ranks[a] ?? 0) - (ranks[b] ?? 0));
-  return ranked.map(([, item]) => item);
-}
 
 /** Not `similarity`, which is several times slower once it has seen other kinds of array. */
 function dot(a: Float32Array, b: Float32Array): number {

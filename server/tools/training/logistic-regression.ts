@@ -1,3 +1,4 @@
+import { shuffled } from './shuffled';
 import { softmax } from '../../src/sage/softmax';
 import { similarity } from '../../src/sage/vectors';
 
@@ -25,15 +26,6 @@ function addTo(row: Float64Array, values: ArrayLike<number>, factor: number): vo
   for (let at = 0; at < values.length; at += 1) {
     row[at] = (row[at] ?? 0) + factor * (values[at] ?? 0);
   }
-}
-
-/** A seeded shuffle, so that the same examples always give the same weights. */
-function shuffled<T>(items: readonly T[], seed: number): T[] {
-  let state = seed * 7919;
-  return items
-    .map((item) => ({ item, rank: (state = (state * 48_271) % 2_147_483_647) }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
 }
 
 /**
