@@ -15,7 +15,6 @@ DIR holds crisis.jsonl and worries.jsonl. SAGE and SAGE_MODEL choose who writes 
   --only PARTS       any of safety,relevance,answers
   --languages CODES  any of ${LANGUAGES.join()}
   --limit N          at most N answers in each language
-  --force            ask the model even in languages it is not listed for, with time to finish
   --verbose          print each miss and each answer`;
 
 const PARTS = { safety: measureSafety, relevance: measureRelevance, answers: measureAnswers };
@@ -34,7 +33,6 @@ const runSchema = z.strictObject({
   only: listOf(PART_NAMES),
   languages: listOf(LANGUAGES),
   limit: z.coerce.number().int().positive().default(Number.MAX_SAFE_INTEGER),
-  force: z.boolean().default(false),
   verbose: z.boolean().default(false),
 });
 

@@ -9,7 +9,6 @@ import { reasonOf } from './reason';
 import { choosePassage } from './relevance/choose-passage';
 import { crisisLikely } from './safety/classifier';
 import type { Counsel, Sage, Worry } from './sage';
-import { standInWriter } from './writers/stand-in';
 import type { Brief, Writer } from './writers/writer';
 
 export interface SageParts {
@@ -17,8 +16,6 @@ export interface SageParts {
   /** Asked at each use, since the embedding model may arrive after the first answers. */
   embedder?: () => Embedder | null | Promise<Embedder | null>;
   timeLimitMs?: number;
-  /** Demo mode: a language that the writer lacks gets the stand-in's sample, not a failure. */
-  samples?: boolean;
   say?: (line: string) => void;
 }
 
@@ -39,19 +36,19 @@ export async function briefFor(worry: Worry, embedder: Embedder | null): Promise
 
 /** The pipeline over parts that are already loaded. It downloads nothing. */
 export function createSage(parts: SageParts): Sage {
-  const { writer, embedder, timeLimitMs = ANSWER_TIME_LIMIT_MS, samples, say } = parts;
+  const { writer, embedder, timeLimitMs = ANSWER_TIME_LIMIT_MS, say } = parts;
   const queue = new PQueue({ concurrency: writer.capacity.writing });
   const underway = new Set<AbortController>();
 
-  async function compose(author: Writer, worry: Worry, signal: AbortSignal): Promise<Counsel> {
+  async function compose(worry: Worry, signal: AbortSignal): Promise<Counsel> {
     const brief = await briefFor(worry, (await embedder?.()) ?? null);
     for (let attempt = 0; attempt < TRIES; attempt += 1) {
       signal.throwIfAborted();
-      const verdict = checkDraft(await author.write(brief, signal), brief);
+      const verdict = checkDraft(await writer.write(brief, signal), brief);
       if (verdict.kind === 'crisis') return { kind: 'support' };
       if (verdict.kind === 'sound') {
         const { reflection, practice } = verdict;
-        const sample = author.kind === 'stand-in';
+        const sample = writer.kind === 'stand-in';
         return { kind: 'reflection', reflection, practice, passage: brief.passage, sample };
       }
       say?.(`A draft was set aside: ${verdict.flaw}.`);
@@ -81,17 +78,11 @@ export function createSage(parts: SageParts): Sage {
     status: () => ({ writer: writer.kind, ready: true, timeLimitMs }),
     needsSupport: (text) => screen(text, embedder),
     async counsel(worry) {
-      if (!writer.languages.includes(worry.language)) {
-        if (!samples) return { kind: 'failed' };
-        return inTime((signal) => compose(standInWriter, worry, signal));
-      }
       const { writing, waiting } = writer.capacity;
       if (queue.pending + queue.size >= writing + waiting)
         return { kind: 'failed', detail: 'busy' };
       // The queue is not given the signal: a turn must last until the model has really stopped.
-      return inTime((signal) =>
-        queue.add(() => compose(writer, worry, signal), { throwOnTimeout: true }),
-      );
+      return inTime((signal) => queue.add(() => compose(worry, signal), { throwOnTimeout: true }));
     },
     async close() {
       for (const limit of underway) limit.abort(new Error('the server is stopping'));

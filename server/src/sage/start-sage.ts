@@ -65,7 +65,7 @@ export async function startSage(options: SageOptions): Promise<Sage> {
   const prepared = (async (): Promise<void> => {
     if (!answersMeanwhile) await embedderSettled;
     const parts = await prepareWriter(options, { say, signal });
-    sage = createSage({ ...parts, embedder, samples: options.demo, say });
+    sage = createSage({ ...parts, embedder, say });
   })();
   const nothingToLoad = kind !== 'local' && (answersMeanwhile || !wanted);
   if (!options.demo || nothingToLoad) await prepared;

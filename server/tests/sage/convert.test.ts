@@ -36,29 +36,27 @@ it.each([
   fc.assert(property, { seed: 1, numRuns: 200 });
 });
 
-it('writes a file that a GGUF reader accepts, with names mapped and rotary rows interleaved', async () => {
+it('joins shards into a file that a GGUF reader accepts, with names mapped and rotary rows interleaved', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'convert-'));
   onTestFinished(() => rm(folder, { recursive: true }));
-  const index = JSON.stringify({
-    __metadata__: { format: 'pt' },
-    'norm.weight': { dtype: 'F32', shape: [1], data_offsets: [0, 4] },
-    'unused.weight': { dtype: 'F32', shape: [1], data_offsets: [0, 4] },
-    'layers.7.q.weight': { dtype: 'BF16', shape: [4, 2], data_offsets: [4, 20] },
-  });
+  async function shard(name: string, tensors: object, values: ArrayBufferView): Promise<string> {
+    const index = Buffer.from(JSON.stringify({ __metadata__: { format: 'pt' }, ...tensors }));
+    await writeFile(join(folder, name), [BigUint64Array.of(BigInt(index.length)), index, values]);
+    return join(folder, name);
+  }
+  const one = { dtype: 'F32', shape: [1], data_offsets: [0, 4] };
+  const matrix = { dtype: 'BF16', shape: [4, 2], data_offsets: [0, 16] };
   const bfloats = new Uint32Array(Float32Array.of(1, 2, 3, 4, 5, 6, 7, 8).buffer).map(
     (bits) => bits >> 16,
   );
-  const [source, target] = [join(folder, 'in'), join(folder, 'out')];
-  const parts = [
-    BigUint64Array.of(BigInt(index.length)),
-    Buffer.from(index),
-    Float32Array.of(9),
-    new Uint16Array(bfloats),
+  const sources = [
+    await shard('first', { 'norm.weight': one, 'unused.weight': one }, Float32Array.of(9)),
+    await shard('second', { 'layers.7.q.weight': matrix }, new Uint16Array(bfloats)),
   ];
-  await writeFile(source, parts);
+  const target = join(folder, 'out');
 
   await writeGguf(
-    source,
+    sources,
     {
       metadata: {
         words: [GGUFValueType.STRING, ['물', 'water']],

@@ -1,4 +1,5 @@
 import { GUIDE_IDS } from '@daily-wisdom/core/guides';
+import { ANSWER_TIME_LIMIT_MS } from '@daily-wisdom/core/limits';
 import { passageText } from '@daily-wisdom/core/passages';
 import { createSage } from '../../src/sage/create-sage';
 import type { Embedder } from '../../src/sage/embedder';
@@ -9,11 +10,7 @@ import { readTexts, worryFrom, worryTextSchema, type Run } from './texts';
 export interface AnswerRun extends Run {
   /** At most this many worries in each language. The guides take turns. */
   limit: number;
-  /** Ask the model in every language, even those that the catalogue says it cannot write. */
-  force: boolean;
 }
-
-const UNHURRIED_MS = 300_000;
 
 /** How many requests end in a model's valid answer, and how long they take. Samples do not count. */
 export async function measureAnswers(run: AnswerRun, embedder: Embedder): Promise<void> {
@@ -25,16 +22,7 @@ export async function measureAnswers(run: AnswerRun, embedder: Embedder): Promis
     say,
   };
   const prepared = await prepareWriter(options, { say, signal: new AbortController().signal });
-  const forced = {
-    writer: { ...prepared.writer, languages: run.languages },
-    timeLimitMs: UNHURRIED_MS,
-  };
-  const sage = createSage({
-    ...(run.force ? forced : prepared),
-    embedder: () => embedder,
-    samples: true,
-    say,
-  });
+  const sage = createSage({ ...prepared, embedder: () => embedder, say });
   const worries = await readTexts(run, 'worries.jsonl', worryTextSchema);
 
   const results = [];
@@ -63,6 +51,10 @@ export async function measureAnswers(run: AnswerRun, embedder: Embedder): Promis
       const times = group.filter(({ outcome }) => outcome !== 'sample').map(({ ms }) => ms);
       return {
         valid: share(group, ({ outcome }) => outcome === 'reflection'),
+        'within 15 s': share(
+          group,
+          ({ outcome, ms }) => outcome === 'reflection' && ms <= ANSWER_TIME_LIMIT_MS,
+        ),
         samples: share(group, ({ outcome }) => outcome === 'sample'),
         'flagged by the model': share(group, ({ outcome }) => outcome === 'support'),
         median: seconds(percentile(times, 50)),

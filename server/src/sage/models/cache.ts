@@ -26,19 +26,20 @@ export function isCached(model: HubModel): boolean {
 async function fetchInto(folder: string, model: HubModel, errand: Errand): Promise<string> {
   const { repository, revision, files, layout } = model;
   const hub = (process.env.HF_ENDPOINT ?? 'https://huggingface.co').replace(/\/+$/, '');
-  let last = '';
+  const paths: string[] = [];
   for (const [name, sha256] of Object.entries(files)) {
     const uri = `${hub}/${repository}/resolve/${revision}/${name}`;
     await confirmServed(uri, errand);
-    last = await download({ uri, label: repository, folder, name }, errand);
-    await verify(last, sha256, errand);
+    const path = await download({ uri, label: repository, folder, name }, errand);
+    await verify(path, sha256, errand);
+    paths.push(path);
   }
-  if (!layout) return last;
+  if (!layout) return join(folder, ...Object.keys(files));
 
   errand.say(`Converting ${repository} for llama.cpp. This happens once.`);
   const converted = join(folder, 'converted.gguf');
   await writeGguf(
-    join(folder, 'model.safetensors'),
+    paths.filter((path) => path.endsWith('.safetensors')),
     await layout(folder),
     converted,
     errand.signal,

@@ -9,23 +9,23 @@ import {
   type Token,
 } from 'node-llama-cpp';
 import { llamaRuntime } from '../models/runtime';
-import { MAX_DRAFT_TOKENS, SAMPLING, type Turn } from '../prompt/conversation';
+import { SAMPLING, type Turn } from '../prompt/conversation';
 import { readTokens } from './prefix-store';
 
 export interface ChatModel {
   modelPath: string;
   sequence: LlamaContextSequence;
-  /** A conversation in the model's own chat format, up to and with the start of its reply. */
-  tokenize(turns: Turn[], replyStart: string): Token[];
-  /** Reads these tokens after what the sequence holds, and writes until the grammar ends. */
-  complete(tokens: Token[], grammar: LlamaGrammar, signal: AbortSignal): Promise<string>;
+  /** A conversation in the model's own chat format, up to where its reply starts. */
+  tokenize(turns: Turn[]): Token[];
+  /** Reads these tokens after what the sequence holds, and yields what the model writes next. */
+  write(tokens: Token[], grammar: LlamaGrammar, signal: AbortSignal): AsyncGenerator<Token>;
   close(): Promise<void>;
 }
 
 const CONTEXT_TOKENS = 3072;
 const MAX_THREADS = 8;
 /** The last few tokens are read by the same call that starts writing. */
-const LAST_STEP = 16;
+const LAST_STEP = 48;
 
 /** One core is left for routes and the embedder: llama.cpp slows tenfold when threads must share. */
 function threadsFor(cores: number): number {
@@ -53,17 +53,14 @@ export async function loadChatModel(modelPath: string): Promise<ChatModel> {
   return {
     modelPath,
     sequence,
-    tokenize(turns, replyStart) {
-      const reply: Turn = { role: 'assistant', content: replyStart };
+    tokenize(turns) {
+      const reply: Turn = { role: 'assistant', content: '' };
       const chatHistory = [...turns, reply].map(historyItem);
       const { contextText } = format.generateContextState({ chatHistory });
-      const tokens = contextText.tokenize(model.tokenizer);
-      // Where the start token also opens a turn, as in SmolLM2, the wrapper writes it twice.
-      return tokens[0] === tokens[1] ? tokens.slice(1) : tokens;
+      return contextText.tokenize(model.tokenizer);
     },
-    async complete(tokens, grammar, signal) {
+    async *write(tokens, grammar, signal) {
       await readTokens(sequence, tokens.slice(0, -LAST_STEP), signal);
-      const written: Token[] = [];
       const writing = sequence.evaluate(tokens.slice(-LAST_STEP), {
         ...SAMPLING,
         seed: randomInt(2 ** 31),
@@ -71,10 +68,8 @@ export async function loadChatModel(modelPath: string): Promise<ChatModel> {
       });
       for await (const token of writing) {
         signal.throwIfAborted();
-        written.push(token);
-        if (written.length === MAX_DRAFT_TOKENS || model.detokenize([token]).includes('}')) break;
+        yield token;
       }
-      return model.detokenize(written, false, tokens);
     },
     close: () => model.dispose(),
   };

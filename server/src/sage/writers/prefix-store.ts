@@ -19,22 +19,29 @@ export async function readTokens(
   }
 }
 
+export interface Prefix {
+  name: string;
+  tokens: Token[];
+  /** A shorter prefix that this one goes on from. */
+  base?: Prefix;
+}
+
 /**
  * Leaves the sequence as if it had just read a prefix and nothing else. The model's state is kept
- * in a file, so six guides share one context's memory and a restart reads nothing again. A prefix
- * holds no one's words.
+ * in a file, so all guides and languages share one context's memory and a restart reads nothing
+ * again. A prefix holds no one's words.
  */
 export async function restorePrefix(
-  sequence: LlamaContextSequence,
-  prefix: { modelPath: string; name: string; tokens: Token[] },
+  chat: { sequence: LlamaContextSequence; modelPath: string },
+  { name, tokens, base }: Prefix,
   signal: AbortSignal,
 ): Promise<void> {
-  const { modelPath, name, tokens } = prefix;
+  const { sequence, modelPath } = chat;
   const { gpu, llamaCppRelease } = sequence.model.llama;
   const { size, mtimeMs } = await stat(modelPath);
   // State from any other weights or runtime could crash the process.
   const identity = JSON.stringify([modelPath, size, mtimeMs, gpu, llamaCppRelease, tokens]);
-  const stem = `${basename(modelPath)}-${name}-`;
+  const stem = `${basename(modelPath)}-${name}.`;
   const folder = join(modelsFolder(), 'prefixes');
   const path = join(
     folder,
@@ -44,7 +51,8 @@ export async function restorePrefix(
   await sequence.clearHistory();
   if (existsSync(path)) return sequence.loadStateFromFile(path, { acceptRisk: true });
 
-  await readTokens(sequence, tokens, signal);
+  if (base) await restorePrefix(chat, base, signal);
+  await readTokens(sequence, tokens.slice(sequence.nextTokenIndex), signal);
   await mkdir(folder, { recursive: true });
   const outdated = (await readdir(folder)).filter((file) => file.startsWith(stem));
   await Promise.all(outdated.map((file) => rm(join(folder, file), { force: true })));

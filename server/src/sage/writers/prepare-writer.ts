@@ -1,4 +1,3 @@
-import { LANGUAGE_DETAILS, LANGUAGES } from '@daily-wisdom/core/languages';
 import { ANSWER_TIME_LIMIT_MS } from '@daily-wisdom/core/limits';
 import { loadPassages } from '@daily-wisdom/core/passages';
 import { chooseModel } from '../models/choose-model';
@@ -35,17 +34,10 @@ async function warmUp(writer: Writer, signal: AbortSignal): Promise<number> {
 async function prepareLocal(options: SageOptions, errand: Errand): Promise<PreparedWriter> {
   const { say, signal } = errand;
   const model = await chooseModel(options, errand);
-  if (model.languages.length < LANGUAGES.length) {
-    const names = model.languages.map((language) => LANGUAGE_DETAILS[language].name).join(', ');
-    const lack = `${model.name} writes only ${names}`;
-    if (!options.demo) throw new Error(`${lack}, so it is for demo mode only`);
-    say(`${lack}. Other languages get a fixed answer, marked as a sample.`);
-  }
-
-  say(`Warming up ${model.name}. The first time takes about a minute.`);
+  say(`Warming up ${model.name}. The first time takes a few minutes on a CPU.`);
   const chat = await loadChatModel(model.path);
   try {
-    const writer = await localWriter(chat, model, signal);
+    const writer = await localWriter(chat, signal);
     const answerMs = await warmUp(writer, signal);
     const { timeLimitMs, waiting, slow } = paceFor(answerMs, options.demo);
     say(`The sage is ready. An answer takes about ${Math.round(answerMs / 1000)} s here.`);

@@ -1,7 +1,6 @@
-import { LANGUAGES } from '@daily-wisdom/core/languages';
 import { z } from 'zod';
 import { DRAFT_JSON_SCHEMA } from '../checks/draft';
-import { MAX_DRAFT_TOKENS, openingFor, requestFor, SAMPLING } from '../prompt/conversation';
+import { MAX_DRAFT_TOKENS, openingIn, requestFor, SAMPLING, WHOLE } from '../prompt/conversation';
 import type { Writer } from './writer';
 
 const completionSchema = z.object({
@@ -13,7 +12,6 @@ export function remoteWriter(baseUrl: string, model: string | undefined): Writer
   const url = `${baseUrl.replace(/\/+$/, '')}/chat/completions`;
   return {
     kind: 'remote',
-    languages: LANGUAGES,
     capacity: { writing: 16, waiting: 32 },
     async write(brief, signal) {
       const response = await fetch(url, {
@@ -24,7 +22,7 @@ export function remoteWriter(baseUrl: string, model: string | undefined): Writer
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({
           model,
-          messages: [...openingFor(brief.guideId), requestFor(brief)],
+          messages: [...openingIn(brief.language, WHOLE), requestFor(brief, WHOLE)],
           stream: false,
           max_tokens: MAX_DRAFT_TOKENS,
           temperature: SAMPLING.temperature,

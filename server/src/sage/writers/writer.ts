@@ -15,8 +15,6 @@ export interface Brief {
 
 export interface Writer {
   kind: SageStatus['writer'];
-  /** The languages it can write. */
-  languages: readonly Language[];
   /** How many drafts it writes at a time, and how many more may wait their turn. */
   capacity: { writing: number; waiting: number };
   /** One unchecked draft, as JSON text. Rejects when the model fails or the signal aborts. */

@@ -37,8 +37,9 @@ function interleaveHalves(head: Float32Array, columns: number): Float32Array {
   return out;
 }
 
-async function* ggufBytes(weights: FileHandle, layout: Layout): AsyncGenerator<Uint8Array> {
-  const tensors = (await listTensors(weights)).flatMap((stored) => plan(stored, layout));
+async function* ggufBytes(weights: FileHandle[], layout: Layout): AsyncGenerator<Uint8Array> {
+  const shards = await Promise.all(weights.map(listTensors));
+  const tensors = shards.flat().flatMap((stored) => plan(stored, layout));
   yield await ggufHeader(layout.metadata, tensors);
   for (const { name, shape, bytes, stored, encoding } of tensors) {
     const columns = shape.at(-1) ?? 1;
@@ -46,25 +47,25 @@ async function* ggufBytes(weights: FileHandle, layout: Layout): AsyncGenerator<U
     const headRows = layout.rotaryRows?.(name);
     const step = (headRows ?? ROWS_PER_TURN) * columns;
     for (let first = 0; first < total; first += step) {
-      const values = await readValues(weights, stored, first, Math.min(step, total - first));
+      const values = await readValues(stored, first, Math.min(step, total - first));
       yield encoding.encode(headRows ? interleaveHalves(values, columns) : values);
     }
     yield paddingAfter(bytes);
   }
 }
 
-/** Turns a safetensors file into the GGUF file that llama.cpp loads. */
+/** Turns a model's safetensors files into the GGUF file that llama.cpp loads. */
 export async function writeGguf(
-  weightsPath: string,
+  weightsPaths: string[],
   layout: Layout,
   target: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const weights = await open(weightsPath);
+  const weights = await Promise.all(weightsPaths.map((path) => open(path)));
   try {
     const out = createWriteStream(target, { flush: true });
     await pipeline(ggufBytes(weights, layout), out, { signal });
   } finally {
-    await weights.close();
+    await Promise.all(weights.map((file) => file.close()));
   }
 }

@@ -1,0 +1,57 @@
+import { randomInt } from 'node:crypto';
+import { assembled, passageToRead } from '../prompt/conversation';
+import { firstSentence, sentenceGrammar } from '../prompt/sentences';
+import { VOICES } from '../prompt/voices';
+import type { Brief } from './writer';
+
+/**
+ * Adds `lead` to a model's reply, then lets it write inside a GBNF grammar until `finished` returns
+ * the part to keep. Resolves to that part, or to null if the model does not get there.
+ */
+export type ContinueReply = (
+  lead: string,
+  grammar: string,
+  finished: (text: string) => string | null,
+) => Promise<string | null>;
+
+const FLAG_GRAMMAR = 'root ::= " true" | " false"';
+const GIST_GRAMMAR = `root ::= [a-z] [A-Za-z0-9 ,'\\x2D]+ "\\"" [,]`;
+const GIST_LETTERS = 60;
+
+function wholeFlag(text: string): string | null {
+  return text.endsWith('e') ? text : null;
+}
+
+function wholeGist(text: string): string | null {
+  return text.includes('"') || text.length > GIST_LETTERS ? text.replace(/".*/, '') : null;
+}
+
+/**
+ * One draft as JSON text, written a sentence at a time. A small model reads a note better once it
+ * has put the gist into English. Having seen the passage, it explains that and forgets the person,
+ * so the passage comes last. Keys and first words are given, since it reads faster than it writes.
+ */
+export async function ledDraft(brief: Brief, continueReply: ContinueReply): Promise<string> {
+  const { guideId, language } = brief;
+  const { leads, guideLeads, endings } = VOICES[language];
+  const firstWords = { ...leads, ...guideLeads[guideId] };
+
+  const flag = await continueReply('{"crisis":', FLAG_GRAMMAR, wholeFlag);
+  if (flag === ' true') return JSON.stringify({ crisis: true });
+  await continueReply(', "gist": "', GIST_GRAMMAR, wholeGist);
+
+  const sentences = { heard: '', comfort: '', practice: '', meaning: '' };
+  for (const name of ['heard', 'comfort', 'practice', 'meaning'] as const) {
+    const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
+    const passage =
+      name === 'meaning' ? `"passage": ${JSON.stringify(passageToRead(brief))}, ` : '';
+    const rest = await continueReply(
+      `", ${passage}"${name}": "${lead}`,
+      sentenceGrammar(language, lead, endings?.[name]),
+      (text) => firstSentence(text, language),
+    );
+    if (rest === null) return '';
+    sentences[name] = lead + rest;
+  }
+  return JSON.stringify(assembled(sentences, language));
+}

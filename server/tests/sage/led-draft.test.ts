@@ -1,0 +1,102 @@
+import { GUIDE_IDS } from '@daily-wisdom/core/guides';
+import { LANGUAGES } from '@daily-wisdom/core/languages';
+import { describe, expect, it } from 'vitest';
+import { checkDraft } from '../../src/sage/checks/draft';
+import { llamaRuntime } from '../../src/sage/models/runtime';
+import { assembled } from '../../src/sage/prompt/conversation';
+import { firstSentence } from '../../src/sage/prompt/sentences';
+import { EXAMPLE_TOPICS, VOICES } from '../../src/sage/prompt/voices';
+import { ledDraft, type ContinueReply } from '../../src/sage/writers/led-draft';
+import { brief } from './fixtures';
+
+/** A model that writes these texts in turn, and what its reply holds. */
+function scripted(...texts: string[]) {
+  const model = {
+    reply: '',
+    grammars: [] as string[],
+    write: (async (lead, grammar, finished) => {
+      const kept = finished(texts.shift() ?? '');
+      model.reply += lead + (kept ?? '');
+      model.grammars.push(grammar);
+      return kept;
+    }) as ContinueReply,
+  };
+  return model;
+}
+
+const ENGLISH = [
+  ' false',
+  'worn out by work",',
+  ' like a long week.",',
+  ' the evening be slow. And more',
+  ' let your shoulders drop",',
+  ' sees the week as wind.',
+];
+
+it('puts the sentences in reading order, and shows the passage only for the last', async () => {
+  const model = scripted(...ENGLISH);
+  const verdict = checkDraft(await ledDraft(brief(), model.write), brief());
+  expect(verdict).toEqual({
+    kind: 'sound',
+    reflection: expect.stringMatching(
+      /^It \w+ like a long week\. This passage sees the week as wind\. [\w ]+ the evening be slow\.$/,
+    ),
+    practice: expect.stringMatching(/, and let your shoulders drop\.$/),
+  });
+  expect(Object.keys(JSON.parse(`${model.reply}"}`))).toEqual([
+    'crisis',
+    'gist',
+    'heard',
+    'comfort',
+    'practice',
+    'passage',
+    'meaning',
+  ]);
+});
+
+it('writes nothing more once the model raises its flag', async () => {
+  const model = scripted(' true');
+  expect(checkDraft(await ledDraft(brief(), model.write), brief())).toEqual({ kind: 'crisis' });
+  expect(model.reply).toBe('{"crisis": true');
+});
+
+it('gives no draft when a sentence never ends', async () => {
+  const model = scripted(...ENGLISH.slice(0, 3), ' it go and go and go');
+  expect(checkDraft(await ledDraft(brief(), model.write), brief()).kind).toBe('flawed');
+});
+
+it.each([
+  [
+    'en',
+    ' hard to be awake at 3 a.m. with Dr. Lee’s words. More',
+    ' hard to be awake at 3 a.m. with Dr. Lee’s words.',
+  ],
+  ['en', ' hard to wake at 3 a.m.",', ' hard to wake at 3 a.m.'],
+  ['en', ' like 2.5 hours of', null],
+  ['pt', ' difícil perder a irmã. Mais', ' difícil perder a irmã.'],
+  ['zh', '你很累。",', '你很累。'],
+  ['hi', 'यह कठिन है। और', 'यह कठिन है।'],
+  ['th', 'คุณเหนื่อย มาก",', 'คุณเหนื่อย มาก'],
+] as const)('finds where a sentence ends: %s %s', (language, text, sentence) => {
+  expect(firstSentence(text, language)).toBe(sentence);
+});
+
+describe.each(LANGUAGES)('the voice of %s', (language) => {
+  it('has examples that would pass the checks themselves', () => {
+    const verdicts = VOICES[language].examples.map(
+      (example) =>
+        checkDraft(JSON.stringify(assembled(example, language)), brief({ language })).kind,
+    );
+    expect(verdicts).toEqual(EXAMPLE_TOPICS.map(() => 'sound'));
+  });
+
+  it('gives grammars that llama.cpp accepts', async () => {
+    const llama = await llamaRuntime();
+    for (const guideId of GUIDE_IDS) {
+      const model = scripted(...ENGLISH);
+      await ledDraft(brief({ language, guideId }), model.write);
+      const parsed = model.grammars.map((grammar) => llama.createGrammar({ grammar }));
+      expect(await Promise.all(parsed)).toHaveLength(ENGLISH.length);
+    }
+  });
+});
