@@ -15,7 +15,13 @@ export default {
     mobile: {
       // Loading Metro's config would start NativeWind.
       metro: false,
-      entry: ['metro.config.js', '**/*.web.{ts,tsx}', 'tests/set-up/*.js', 'global.css'],
+      entry: [
+        'metro.config.js',
+        '**/*.web.{ts,tsx}',
+        'lib/web-stand-ins/*.ts',
+        'tests/set-up/*.js',
+        'global.css',
+      ],
       // These come with Expo and Jest, at the versions that they need.
       ignoreDependencies: ['babel-preset-expo', 'babel-jest', 'expo-asset'],
     },
