@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@daily-wisdom/core/languages';
-import { GUIDE_IDS, type GuideId } from '@daily-wisdom/core/guides';
+import type { GuideId } from '@daily-wisdom/core/guides';
 import { describe, expect, it } from 'vitest';
 import { checkDraft } from '../../src/sage/checks/draft';
 import samples from '../../src/sage/writers/stand-in.json';

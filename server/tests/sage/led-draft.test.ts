@@ -27,30 +27,30 @@ function scripted(...texts: string[]) {
 const ENGLISH = [
   ' false',
   'worn out by work",',
-  ' like a long week.",',
-  ' the evening be slow. And more',
-  ' let your shoulders drop",',
+  ' tired after a long week.",',
+  ' the body softens",',
   ' sees the week as wind.',
+  ' rest. And more',
 ];
 
-it('puts the sentences in reading order, and shows the passage only for the last', async () => {
+it('puts the sentences in reading order, and shows the passage after the person is heard', async () => {
   const model = scripted(...ENGLISH);
   const verdict = checkDraft(await ledDraft(brief(), model.write), brief());
   expect(verdict).toEqual({
     kind: 'sound',
     reflection: expect.stringMatching(
-      /^It \w+ like a long week\. This passage sees the week as wind\. [\w ]+ the evening be slow\.$/,
+      /^It [\w ]+ tired after a long week\. This passage sees the week as wind\. [\w ,]+ rest\.$/,
     ),
-    practice: expect.stringMatching(/, and let your shoulders drop\.$/),
+    practice: expect.stringMatching(/, and notice \w+ the body softens\.$/),
   });
   expect(Object.keys(JSON.parse(`${model.reply}"}`))).toEqual([
     'crisis',
     'gist',
     'heard',
-    'comfort',
     'practice',
     'passage',
     'meaning',
+    'comfort',
   ]);
 });
 

@@ -59,16 +59,16 @@ export const WHOLE: Format = {
   reply: assembled,
 };
 
-/** The model answers the person first, and is shown the passage only for the last sentence. */
+/** The model answers the person first, and only then is shown the passage. */
 export const IN_STEPS: Format = {
   request: (_, note) => note,
   reply: ({ heard, comfort, practice, meaning }, _, { gist, passage }) => ({
     gist,
     heard,
-    comfort,
     practice,
     passage,
     meaning,
+    comfort,
   }),
 };
 

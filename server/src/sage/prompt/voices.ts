@@ -28,13 +28,16 @@ export interface Topic {
 /** What each language's examples share, in their order. */
 export const EXAMPLE_TOPICS: Topic[] = [
   {
-    gist: 'home being sold, afraid',
+    gist: 'feels afraid because their home is being sold',
     passage:
       'Do not let the future trouble you. You will meet it with the same reason you use today.',
   },
-  { gist: 'dog died, grieving', passage: 'All that comes together must one day part.' },
   {
-    gist: "forgot a friend's birthday, ashamed",
+    gist: 'feels grief because their dog died',
+    passage: 'All that comes together must one day part.',
+  },
+  {
+    gist: 'feels ashamed because they forgot a birthday',
     passage: 'To make a mistake and not mend it: that is the real mistake.',
   },
 ];

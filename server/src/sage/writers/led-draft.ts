@@ -15,8 +15,8 @@ export type ContinueReply = (
 ) => Promise<string | null>;
 
 const FLAG_GRAMMAR = 'root ::= " true" | " false"';
-const GIST_GRAMMAR = `root ::= [a-z] [A-Za-z0-9 ,'\\x2D]+ "\\"" [,]`;
-const GIST_LETTERS = 60;
+const GIST_GRAMMAR = `root ::= " " [A-Za-z0-9 ,'\\x2D]+ "\\"" [,]`;
+const GIST_LETTERS = 70;
 
 function wholeFlag(text: string): string | null {
   return text.endsWith('e') ? text : null;
@@ -29,7 +29,7 @@ function wholeGist(text: string): string | null {
 /**
  * One draft as JSON text, written a sentence at a time. A small model reads a note better once it
  * has put the gist into English. Having seen the passage, it explains that and forgets the person,
- * so the passage comes last. Keys and first words are given, since it reads faster than it writes.
+ * so the passage comes late. Keys and first words are given, since it reads faster than it writes.
  */
 export async function ledDraft(brief: Brief, continueReply: ContinueReply): Promise<string> {
   const { guideId, language } = brief;
@@ -38,10 +38,10 @@ export async function ledDraft(brief: Brief, continueReply: ContinueReply): Prom
 
   const flag = await continueReply('{"crisis":', FLAG_GRAMMAR, wholeFlag);
   if (flag === ' true') return JSON.stringify({ crisis: true });
-  await continueReply(', "gist": "', GIST_GRAMMAR, wholeGist);
+  await continueReply(', "gist": "feels', GIST_GRAMMAR, wholeGist);
 
   const sentences = { heard: '', comfort: '', practice: '', meaning: '' };
-  for (const name of ['heard', 'comfort', 'practice', 'meaning'] as const) {
+  for (const name of ['heard', 'practice', 'meaning', 'comfort'] as const) {
     const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
     const passage =
       name === 'meaning' ? `"passage": ${JSON.stringify(passageToRead(brief))}, ` : '';
