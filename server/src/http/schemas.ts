@@ -4,7 +4,8 @@ import type { Api } from './api';
 
 /**
  * Checks requests and replies against their routes' schemas, each compiled once. A reply is sent
- * as parsed, so it never holds a field that its schema lacks.
+ * as parsed, so it never holds a field that its schema lacks. A frozen reply, which requests that
+ * arrived together share, is written once.
  */
 export function applySchemas(api: Api): void {
   api.setValidatorCompiler<z.ZodType>((route) =>
@@ -12,6 +13,11 @@ export function applySchemas(api: Api): void {
   );
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const compiled = z.compile(schema);
-    return (reply) => JSON.stringify(compiled.parse(reply));
+    const shared = new WeakMap<object, string>();
+    return (reply: object) => {
+      const text = shared.get(reply) ?? JSON.stringify(compiled.parse(reply));
+      if (reply instanceof Object && Object.isFrozen(reply)) shared.set(reply, text);
+      return text;
+    };
   });
 }

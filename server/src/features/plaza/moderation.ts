@@ -58,7 +58,8 @@ const selectQueue = prepared('select_queue', [], (db) =>
 
 const sharedQueue = together(async (db, calls: readonly 'queue'[]) => {
   const [queue] = await selectQueue(db, {});
-  return calls.map(() => ({ messages: queue?.page ?? [] }));
+  const reply = Object.freeze({ messages: queue?.page ?? [] });
+  return calls.map(() => reply);
 });
 
 /** Messages that reports have hidden come first, and the oldest first within each kind. */
