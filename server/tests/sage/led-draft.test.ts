@@ -1,9 +1,11 @@
 import { GUIDE_IDS } from '@daily-wisdom/core/guides';
 import { LANGUAGES } from '@daily-wisdom/core/languages';
+import { loadPassages } from '@daily-wisdom/core/passages';
 import { describe, expect, it } from 'vitest';
 import { checkDraft } from '../../src/sage/checks/draft';
 import { llamaRuntime } from '../../src/sage/models/runtime';
 import { assembled } from '../../src/sage/prompt/conversation';
+import { pointOf, POINTS } from '../../src/sage/prompt/points';
 import { firstSentence } from '../../src/sage/prompt/sentences';
 import { EXAMPLE_TOPICS, VOICES } from '../../src/sage/prompt/voices';
 import { ledDraft, type ContinueReply } from '../../src/sage/writers/led-draft';
@@ -99,4 +101,10 @@ describe.each(LANGUAGES)('the voice of %s', (language) => {
       expect(await Promise.all(parsed)).toHaveLength(ENGLISH.length);
     }
   });
+});
+
+it('has a short point for every passage, and for nothing else', async () => {
+  const passages = (await Promise.all(GUIDE_IDS.map(loadPassages))).flat();
+  expect(Object.keys(POINTS).sort()).toEqual(passages.map(({ id }) => id).sort());
+  expect(passages.map(pointOf).filter((point) => point.length > 70)).toEqual([]);
 });

@@ -30,7 +30,7 @@ const REPLY_FORMAT =
   'Reply in JSON. Set "crisis" to true only if the note speaks of suicide, self-harm, abuse or hurting someone.';
 
 /** Model servers read `<|im_end|>` or `[INST]` in a message as a control token. */
-function asData(text: string): string {
+export function asData(text: string): string {
   const plain = text.replaceAll('<', '‹').replaceAll('>', '›');
   return JSON.stringify(plain.replaceAll('[', '(').replaceAll(']', ')').replace(/\s+/g, ' '));
 }
@@ -101,14 +101,10 @@ export function spiritOf(guideId: GuideId): string {
   return `Spirit of ${nameByLocale.en}: ${promptStyle}\n`;
 }
 
-/** Models read English best, and in a third of the tokens that Hindi or Thai takes. */
-export function passageToRead({ passage }: Brief): string {
-  return passageText(passage, 'en').text;
-}
-
 export function requestFor(brief: Brief, format: Format): Turn {
   const { guideId, ownWords, mood } = brief;
-  const passage = passageToRead(brief);
+  // Models read English best, and in a third of the tokens that Hindi or Thai takes.
+  const passage = passageText(brief.passage, 'en').text;
   const note = noteText(mood, ownWords || `${ONLY_THE_PASSAGE} ${passage}`);
   return { role: 'user', content: spiritOf(guideId) + format.request(passage, note) };
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { assembled, passageToRead } from '../prompt/conversation';
+import { assembled } from '../prompt/conversation';
+import { pointOf } from '../prompt/points';
 import { firstSentence, sentenceGrammar } from '../prompt/sentences';
 import { VOICES } from '../prompt/voices';
 import type { Brief } from './writer';
@@ -44,7 +45,7 @@ export async function ledDraft(brief: Brief, continueReply: ContinueReply): Prom
   for (const name of ['heard', 'practice', 'meaning', 'comfort'] as const) {
     const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
     const passage =
-      name === 'meaning' ? `"passage": ${JSON.stringify(passageToRead(brief))}, ` : '';
+      name === 'meaning' ? `"passage": ${JSON.stringify(pointOf(brief.passage))}, ` : '';
     const rest = await continueReply(
       `", ${passage}"${name}": "${lead}`,
       sentenceGrammar(language, lead, endings?.[name]),

@@ -1,27 +1,19 @@
-import type { GuideId } from '@daily-wisdom/core/guides';
+import { GUIDE_IDS, type GuideId } from '@daily-wisdom/core/guides';
 import { LANGUAGES, type Language } from '@daily-wisdom/core/languages';
 import type { Token } from 'node-llama-cpp';
-import {
-  IN_STEPS,
-  MAX_DRAFT_TOKENS,
-  openingIn,
-  requestFor,
-  spiritOf,
-} from '../prompt/conversation';
+import { asData, IN_STEPS, openingIn, requestFor, spiritOf } from '../prompt/conversation';
+import { abridged } from './abridge';
 import type { ChatModel } from './chat-model';
 import { ledDraft, type ContinueReply } from './led-draft';
-import { restorePrefix, type Prefix } from './prefix-store';
+import { readTokens, restorePrefix, type Prefix } from './prefix-store';
 import type { Brief, Writer } from './writer';
 
 /** A sentence that has run this long is a loop. */
 const MAX_SENTENCE_TOKENS = 100;
-
-/** Keeps the start and the end, where people say what happened and what they feel. */
-function withoutMiddle(text: string): string {
-  const characters = [...text];
-  const kept = Math.floor(characters.length * 0.4);
-  return `${characters.slice(0, kept).join('')} … ${characters.slice(-kept).join('')}`;
-}
+/** A longer note is abridged, or a slow machine would run out of time on it at every try. */
+const NOTE_READING_MS = 3000;
+/** The least holds about 400 letters of English. The most leaves the context room for a draft. */
+const NOTE_TOKENS = { least: 96, most: 1400 };
 
 /** The tokens that two conversations start with, whatever the model's chat format. */
 function sharedStart(one: Token[], other: Token[]): Token[] {
@@ -72,32 +64,34 @@ function replyAfter(chat: ChatModel, prompt: Token[], signal: AbortSignal): Cont
   };
 }
 
-/**
- * A model inside this process. It resolves once every language's prefix is cached. A guide's few
- * more tokens are cached at its first answer in that language.
- */
+/** How many tokens of a note this machine reads in the time that is set aside for that. */
+async function noteAllowance(chat: ChatModel, signal: AbortSignal): Promise<number> {
+  const sample = conversation(chat, 'en', '').slice(0, NOTE_TOKENS.least);
+  const started = performance.now();
+  await readTokens(chat.sequence, sample, signal);
+  const readable = (sample.length * NOTE_READING_MS) / (performance.now() - started);
+  return Math.min(NOTE_TOKENS.most, Math.max(NOTE_TOKENS.least, readable));
+}
+
+/** A model inside this process. It resolves once each guide's prefix in each language is cached. */
 export async function localWriter(chat: ChatModel, stopping: AbortSignal): Promise<Writer> {
   const { sequence } = chat;
-
-  function promptFor(brief: Brief): Token[] {
-    const tokens = chat.tokenize([
-      ...openingIn(brief.language, IN_STEPS),
-      requestFor(brief, IN_STEPS),
-    ]);
-    if (tokens.length + MAX_DRAFT_TOKENS < sequence.contextSize) return tokens;
-    return promptFor({ ...brief, ownWords: withoutMiddle(brief.ownWords) });
-  }
-
   for (const language of LANGUAGES) {
-    await restorePrefix(chat, prefixFor(chat, language), stopping);
+    for (const guideId of GUIDE_IDS) {
+      await restorePrefix(chat, prefixFor(chat, language, guideId), stopping);
+    }
   }
+  const allowance = await noteAllowance(chat, stopping);
+  const countTokens = (text: string): number => sequence.model.tokenize(asData(text)).length;
 
   return {
     kind: 'local',
     capacity: { writing: 1, waiting: 0 },
     async write(brief, signal) {
       await restorePrefix(chat, prefixFor(chat, brief.language, brief.guideId), signal);
-      const rest = promptFor(brief).slice(sequence.nextTokenIndex);
+      const ownWords = abridged(brief.ownWords, allowance, countTokens);
+      const { content } = requestFor({ ...brief, ownWords }, IN_STEPS);
+      const rest = conversation(chat, brief.language, content).slice(sequence.nextTokenIndex);
       return ledDraft(brief, replyAfter(chat, rest, signal));
     },
     close: () => chat.close(),

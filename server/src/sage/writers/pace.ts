@@ -1,6 +1,6 @@
 import { ANSWER_TIME_LIMIT_MS } from '@daily-wisdom/core/limits';
 
-/** A long note takes about this many times as long as the warm-up's short one. */
+/** A long note in Hindi takes up to this many times as long as the warm-up's short English one. */
 const LONG_ANSWER = 2.5;
 /** Room for a long note, its retry, and a machine that is doing other things. */
 const PATIENCE = 5;
