@@ -1,5 +1,5 @@
 import { passageText, type Passage } from '@daily-wisdom/core/passages';
-import points from './points.json';
+import points from './points/en.json';
 
 /** What each passage offers, in one plain English sentence. Only a model reads these. */
 export const POINTS: Partial<Record<string, string>> = points;
