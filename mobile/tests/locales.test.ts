@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { REASONS } from '@daily-wisdom/core/contracts/refusal';
-import { LANGUAGES } from '@daily-wisdom/core/languages';
+import { LANGUAGE_DETAILS, LANGUAGES } from '@daily-wisdom/core/languages';
 import { t } from 'i18next';
+import { dayHeading, weekdayName } from '@/features/today/model/day-names';
 import { formatDate, noonOf, timeAgo } from '@/shared/i18n/dates';
 import { showLanguage } from '@/shared/i18n/i18n';
 
@@ -68,4 +69,19 @@ test('plurals and relative times are right without the engine’s help', async (
 
 test('only the display of a date is localised', () => {
   expect(formatDate(noonOf('2027-01-06'), 'date', 'th')).toContain('2570');
+});
+
+test.each(LANGUAGES)('in %s, Today names every day of a leap year as Intl does', (language) => {
+  const format = (options) => new Intl.DateTimeFormat(LANGUAGE_DETAILS[language].tag, options);
+  const whole = format({ weekday: 'long', month: 'long', day: 'numeric' });
+  const weekday = format({ weekday: 'long' });
+  const days = Array.from({ length: 366 }, (_, index) =>
+    new Date(Date.UTC(2028, 0, index + 1)).toISOString().slice(0, 10),
+  );
+  expect(days.map((day) => dayHeading(day, language).toLowerCase())).toEqual(
+    days.map((day) => whole.format(noonOf(day)).toLowerCase()),
+  );
+  expect(days.map((day) => weekdayName(day, language))).toEqual(
+    days.map((day) => weekday.format(noonOf(day))),
+  );
 });

@@ -3,8 +3,6 @@ import { getCalendars } from 'expo-localization';
 import type { TFunction } from 'i18next';
 
 const STYLES = {
-  today: { weekday: 'long', month: 'long', day: 'numeric' },
-  weekday: { weekday: 'long' },
   day: { month: 'short', day: 'numeric' },
   date: { year: 'numeric', month: 'long', day: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },

@@ -2,7 +2,6 @@ import { dailyPassage } from '@daily-wisdom/core/daily-word';
 import type { GuideId } from '@daily-wisdom/core/guides';
 import type { Passage } from '@daily-wisdom/core/passages';
 import { useValue } from '@legendapp/state/react';
-import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -12,7 +11,6 @@ import { personal$ } from '@/database/personal/state';
 import { useAccount } from '@/shared/account/session';
 import { todayKey, useTodayKey } from '@/shared/day/date';
 import { guestDaysLeft } from '@/shared/day/guest-days';
-import { formatDate, noonOf } from '@/shared/i18n/dates';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { tryToKeep } from '@/shared/keep';
 import { goTo } from '@/shared/navigation/navigator';
@@ -20,6 +18,8 @@ import { askToSignIn, withAccount } from '@/shared/navigation/with-account';
 import { notify } from '@/shared/notice';
 import { usePassages } from '@/shared/passages/library';
 import type { WeekDay } from '../components/week-marks';
+import { dayHeading, weekdayName } from '../model/day-names';
+import { firstWeekday } from '../model/first-weekday';
 import { weekOf } from '../model/week';
 
 export interface Word {
@@ -77,12 +77,10 @@ export function useToday(focused: boolean): Today {
   useVisit(dateKey, focused && passage !== undefined, guest);
 
   return {
-    date: formatDate(noonOf(dateKey), 'today', language).replace(/^./, (first) =>
-      first.toUpperCase(),
-    ),
+    date: dayHeading(dateKey, language),
     guideId,
-    week: weekOf(dateKey, getCalendars()[0].firstWeekday ?? 2).map((day) => ({
-      name: formatDate(noonOf(day), 'weekday', language),
+    week: weekOf(dateKey, firstWeekday() ?? 2).map((day) => ({
+      name: weekdayName(day, language),
       came: visits.includes(day),
     })),
     walled,
