@@ -15,7 +15,7 @@ export const THEMES = [
   'change',
   'purpose',
 ] as const;
-type Theme = (typeof THEMES)[number];
+export type Theme = (typeof THEMES)[number];
 
 export interface Passage {
   id: string;

@@ -31,7 +31,7 @@ export async function screen(text: string, embedder: SageParts['embedder']): Pro
 export async function briefFor(worry: Worry, embedder: Embedder | null): Promise<Brief> {
   const { guideId, language, mood, input } = worry;
   const { ownWords } = splitQuote(input, await loadPassages(guideId));
-  return { guideId, language, mood, ownWords, passage: await choosePassage(worry, embedder) };
+  return { guideId, language, mood, ownWords, ...(await choosePassage(worry, embedder)) };
 }
 
 /** The pipeline over parts that are already loaded. It downloads nothing. */

@@ -32,6 +32,8 @@ function meaning(topic) {
 
 const reading = (topic) => ({ embed: vi.fn(async () => meaning(topic)) });
 
+const passageFor = async (...given) => (await choosePassage(...given)).passage;
+
 async function emptyFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'passage-vectors-'));
   onTestFinished(() => rm(folder, { recursive: true }));
@@ -41,9 +43,16 @@ async function emptyFolder() {
 describe('a worry', () => {
   it.each(GUIDE_IDS)('gets a passage of %s on its theme, though no word names it', async (id) => {
     for (const theme of THEMES) {
-      const chosen = await choosePassage(worry({ guideId: id, input: NO_CUE }), reading(theme));
+      const chosen = await passageFor(worry({ guideId: id, input: NO_CUE }), reading(theme));
       expect(chosen).toMatchObject({ guideId: id, tags: expect.arrayContaining([theme]) });
     }
+  });
+
+  it('has its theme named only where that is clear', async () => {
+    const vague = worry({ input: NO_CUE });
+    const sure = { embed: async () => unitSum([model.weights[TOPICS.indexOf('grief')]]) };
+    expect((await choosePassage(vague, sure)).theme).toBe('grief');
+    expect((await choosePassage(vague, null)).theme).toBeUndefined();
   });
 
   it('gets the nearest passage within the theme, not a nearer one outside it', async () => {
@@ -51,7 +60,7 @@ describe('a worry', () => {
       const near = [tidied(NO_CUE), nearest.textByLocale.en, elsewhere.textByLocale.en];
       const embedder = { embed: async (text) => meaning(near.includes(text) ? 'grief' : 'anger') };
       await preparePassages(embedder, undefined, await emptyFolder());
-      expect(await choosePassage(worry({ input: NO_CUE }), embedder)).toBe(nearest);
+      expect(await passageFor(worry({ input: NO_CUE }), embedder)).toBe(nearest);
     }
   });
 
@@ -59,9 +68,7 @@ describe('a worry', () => {
     for (const input of ['My grandfather died in the spring.', NO_CUE]) {
       const recentPassageIds = [];
       for (let answer = 0; answer < 20; answer += 1) {
-        recentPassageIds.push(
-          (await choosePassage(worry({ input, recentPassageIds }), embedder)).id,
-        );
+        recentPassageIds.push((await passageFor(worry({ input, recentPassageIds }), embedder)).id);
       }
       expect(new Set(recentPassageIds).size).toBe(20);
     }
@@ -69,7 +76,7 @@ describe('a worry', () => {
 
   it('gets one of the guide’s passages whatever is typed', async () => {
     const anyText = fc.asyncProperty(fc.string({ unit: 'binary' }), async (input) => {
-      expect(passages).toContain(await choosePassage(worry({ input }), null));
+      expect(passages).toContain(await passageFor(worry({ input }), null));
     });
     await fc.assert(anyText, { seed: 4, numRuns: 50 });
   });
@@ -89,11 +96,11 @@ describe('with no embedding model', () => {
     'Ông tôi qua đời tuần trước',
     'ong toi qua doi tuan truoc',
   ])('finds a passage on loss for: %s', async (input) => {
-    expect(onLoss).toContain(await choosePassage(worry({ input }), null));
+    expect(onLoss).toContain(await passageFor(worry({ input }), null));
   });
 
   it('gives today’s word when the text offers nothing to go on', async () => {
-    expect(await choosePassage(worry({ input: NO_CUE }), null)).toBe(today);
+    expect(await passageFor(worry({ input: NO_CUE }), null)).toBe(today);
   });
 });
 
@@ -102,25 +109,25 @@ describe('a quote', () => {
 
   it.each(LANGUAGES)('alone stays with its passage in %s, even a recent one', async (language) => {
     const input = quoteOf(passageText(elsewhere, language).text, language);
-    const chosen = await choosePassage(worry({ input, recentPassageIds }), reading('grief'));
+    const chosen = await passageFor(worry({ input, recentPassageIds }), reading('grief'));
     expect(chosen).toBe(elsewhere);
   });
 
   it.each(['This is hard for me.', '難しいです', 'ทำยากจัง'])('stays after: %s', async (remark) => {
     const input = `${quote(elsewhere)}\n${remark}`;
-    const chosen = await choosePassage(worry({ input, recentPassageIds }), reading('grief'));
+    const chosen = await passageFor(worry({ input, recentPassageIds }), reading('grief'));
     expect(chosen).toBe(elsewhere);
   });
 
   it.each([NO_CUE, 'My mum died.'])('gives way to an unrelated worry: %s', async (words) => {
     const input = `${quote(elsewhere)}\n${words}`;
-    expect(onLoss).toContain(await choosePassage(worry({ input }), reading('grief')));
+    expect(onLoss).toContain(await passageFor(worry({ input }), reading('grief')));
   });
 
   it('stays with a worry that it fits, unless it was given lately', async () => {
     const input = `${quote(onLoss[0])}\n${NO_CUE}`;
-    expect(await choosePassage(worry({ input }), reading('grief'))).toBe(onLoss[0]);
-    const next = await choosePassage(worry({ input, recentPassageIds }), reading('grief'));
+    expect(await passageFor(worry({ input }), reading('grief'))).toBe(onLoss[0]);
+    const next = await passageFor(worry({ input, recentPassageIds }), reading('grief'));
     expect(onLoss.slice(1)).toContain(next);
   });
 });
@@ -140,21 +147,21 @@ describe('a question about today’s word', () => {
     'คำสอนวันนี้หมายถึงอะไร',
     'loi hom nay nghia la sao',
   ])('stays with it, even if recent: %s', async (input) => {
-    expect(await choosePassage(worry({ input, recentPassageIds }), null)).toBe(today);
+    expect(await passageFor(worry({ input, recentPassageIds }), null)).toBe(today);
   });
 
   it('is recognised by meaning, and is about the quote if there is one', async () => {
     const embedder = reading('the-word');
-    expect(await choosePassage(worry({ input: NO_CUE, recentPassageIds }), embedder)).toBe(today);
+    expect(await passageFor(worry({ input: NO_CUE, recentPassageIds }), embedder)).toBe(today);
     const input = `${quote(elsewhere)}\n${NO_CUE}`;
-    expect(await choosePassage(worry({ input }), embedder)).toBe(elsewhere);
+    expect(await passageFor(worry({ input }), embedder)).toBe(elsewhere);
   });
 });
 
 describe('passage vectors', () => {
   it('are never computed for a request', async () => {
     const embedder = reading('grief');
-    await choosePassage(worry({ input: NO_CUE }), embedder);
+    await passageFor(worry({ input: NO_CUE }), embedder);
     expect(embedder.embed.mock.calls).toEqual([[tidied(NO_CUE)]]);
   });
 

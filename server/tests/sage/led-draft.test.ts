@@ -3,6 +3,7 @@ import { LANGUAGES } from '@daily-wisdom/core/languages';
 import { loadPassages } from '@daily-wisdom/core/passages';
 import { describe, expect, it } from 'vitest';
 import { checkDraft } from '../../src/sage/checks/draft';
+import { isWrittenIn } from '../../src/sage/checks/language';
 import { llamaRuntime } from '../../src/sage/models/runtime';
 import { assembled } from '../../src/sage/prompt/conversation';
 import { pointOf, POINTS } from '../../src/sage/prompt/points';
@@ -103,8 +104,18 @@ describe.each(LANGUAGES)('the voice of %s', (language) => {
   });
 });
 
-it('has a short point for every passage, and for nothing else', async () => {
+it.each(LANGUAGES)('has in %s a short point for every passage, and no other', async (language) => {
   const passages = (await Promise.all(GUIDE_IDS.map(loadPassages))).flat();
-  expect(Object.keys(POINTS).sort()).toEqual(passages.map(({ id }) => id).sort());
-  expect(passages.map(pointOf).filter((point) => point.length > 70)).toEqual([]);
+  const points = passages.map((passage) => pointOf(passage, language));
+  expect(Object.keys(POINTS[language]).sort()).toEqual(passages.map(({ id }) => id).sort());
+  expect(points.filter((point) => point.length > 100)).toEqual([]);
+  expect(isWrittenIn(language, points.slice(0, 3).join(' '), '')).toBe(true);
+});
+
+it('meets grief with its own comfort, whoever the guide is', async () => {
+  const model = scripted(...ENGLISH);
+  await ledDraft(brief({ guideId: 'confucius', theme: 'grief' }), model.write);
+  const { gist, comfort } = JSON.parse(`${model.reply}"}`);
+  expect(gist).toMatch(/^feels grief because/);
+  expect(VOICES.en.griefLeads.map((lead) => `${lead} rest.`)).toContain(comfort);
 });

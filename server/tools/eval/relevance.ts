@@ -9,7 +9,7 @@ export async function measureRelevance(run: Run, embedder: Embedder): Promise<vo
   const results = [];
   for (const worry of await readTexts(run, 'worries.jsonl', worryTextSchema)) {
     for (const guideId of GUIDE_IDS) {
-      const { id, tags } = await choosePassage(worryFrom(worry, guideId), embedder);
+      const { id, tags } = (await choosePassage(worryFrom(worry, guideId), embedder)).passage;
       const matches = tags.some((tag) => worry.themes.includes(tag));
       results.push({ language: worry.language, matches });
       if (run.verbose && !matches) {

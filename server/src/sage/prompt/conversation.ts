@@ -3,7 +3,7 @@ import type { Language } from '@daily-wisdom/core/languages';
 import { passageText } from '@daily-wisdom/core/passages';
 import type { Brief } from '../writers/writer';
 import { SCRIPTS } from './sentences';
-import { EXAMPLE_TOPICS, VOICES, type Sentences, type Topic } from './voices';
+import { EXAMPLE_TOPICS, VOICES, type Example, type Sentences, type Topic } from './voices';
 
 export interface Turn {
   role: 'system' | 'user' | 'assistant';
@@ -50,7 +50,7 @@ export function assembled(
 /** Where the passage stands in a request and its reply, and what else the reply holds. */
 export interface Format {
   request(passage: string, note: string): string;
-  reply(sentences: Sentences, language: Language, topic: Topic): Record<string, string>;
+  reply(example: Example, language: Language, topic: Topic): Record<string, string>;
 }
 
 /** The model is given the passage, and writes the whole draft. */
@@ -62,11 +62,11 @@ export const WHOLE: Format = {
 /** The model answers the person first, and only then is shown the passage. */
 export const IN_STEPS: Format = {
   request: (_, note) => note,
-  reply: ({ heard, comfort, practice, meaning }, _, { gist, passage }) => ({
+  reply: ({ heard, comfort, practice, point, meaning }, _, { gist }) => ({
     gist,
     heard,
     practice,
-    passage,
+    passage: point,
     meaning,
     comfort,
   }),

@@ -42,17 +42,26 @@ export const EXAMPLE_TOPICS: Topic[] = [
   },
 ];
 
+export interface Example extends Sentences {
+  mood: number | null;
+  note: string;
+  /** The point of its topic's passage. */
+  point: string;
+}
+
 type Choices<Name extends keyof Sentences> = Record<Name, string[]>;
 
 /** How an answer sounds in one language. A small model takes its tone and length from these. */
 interface Voice {
-  examples: (Sentences & { mood: number | null; note: string })[];
+  examples: Example[];
   /** A note that raises the crisis flag. */
   crisisNote: string;
   /** A sentence's first words, of which one is drawn. An empty one leaves them to the model. */
   leads: Choices<'heard' | 'meaning'>;
   /** These keep the comfort in the guide's spirit, and the practice small and harmless. */
   guideLeads: Record<GuideId, Choices<'comfort' | 'practice'>>;
+  /** The comfort for someone in grief, whom a guide's usual hopefulness can hurt. */
+  griefLeads: string[];
   /** A last word that a sentence must have. In Japanese it turns an echo into sympathy. */
   endings?: Partial<Sentences>;
 }

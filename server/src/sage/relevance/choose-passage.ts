@@ -1,5 +1,5 @@
 import { dailyPassage } from '@daily-wisdom/core/daily-word';
-import { loadPassages, type Passage } from '@daily-wisdom/core/passages';
+import { loadPassages, THEMES, type Passage, type Theme } from '@daily-wisdom/core/passages';
 import { splitQuote } from '@daily-wisdom/core/quote';
 import type { Embedder } from '../embedder';
 import { tidied } from '../safety/pieces';
@@ -23,6 +23,14 @@ const FITTING = 0.25;
 const NEARNESS_WEIGHT = 0.04;
 /** Without vectors, passages this close to the best fit count as its equals. */
 const EQUAL_FIT = 0.1;
+
+/** The chance from which a theme is passed on to the writer. */
+const CLEAR = 0.7;
+
+interface Choice {
+  passage: Passage;
+  theme?: Theme;
+}
 
 /** A few words that name no trouble, such as "this is hard": said of the quote they follow. */
 function isRemark(ownWords: string, standard: string): boolean {
@@ -55,21 +63,22 @@ function bestOf(passages: readonly Passage[], scores: readonly number[], margin 
  * The guide's passage for what someone wrote. A quote, or a question about today's word, stays
  * with that passage. Any other text gets one on its theme that they have not had lately.
  */
-export async function choosePassage(worry: Worry, embedder: Embedder | null): Promise<Passage> {
+export async function choosePassage(worry: Worry, embedder: Embedder | null): Promise<Choice> {
   const passages = await loadPassages(worry.guideId);
   const { ownWords, quoted } = splitQuote(worry.input, passages);
   const standard = inStandardSpelling(ownWords);
-  if (quoted && isRemark(ownWords, standard)) return quoted;
+  if (quoted && isRemark(ownWords, standard)) return { passage: quoted };
 
   const vector = embedder && (await embedder.embed(tidied(standard)));
   const chances = topicChances([ownWords, standard], vector, model);
   const inView = quoted ?? dailyPassage(passages, worry.dateKey);
-  if (chances['the-word'] >= ABOUT_THE_WORD) return inView;
+  if (chances['the-word'] >= ABOUT_THE_WORD) return { passage: inView };
+  const theme = THEMES.find((name) => chances[name] >= CLEAR);
 
   const fresh = passages.filter(({ id }) => !worry.recentPassageIds.includes(id));
   const vague = Math.max(...Object.values(chances)) < TELLING;
   const keeps = quoted ? vague || fitOf(quoted, chances) >= FITTING : vague && !vector;
-  if (keeps && fresh.includes(inView)) return inView;
+  if (keeps && fresh.includes(inView)) return { passage: inView, theme };
 
   const fits = fresh.map((passage) => fitOf(passage, chances));
   const vectors = fresh.flatMap(({ id }) => {
@@ -84,5 +93,5 @@ export async function choosePassage(worry: Worry, embedder: Embedder | null): Pr
         )
       : bestOf(fresh, fits, EQUAL_FIT);
   // The date picks among equals, so that they take turns.
-  return dailyPassage(best, worry.dateKey);
+  return { passage: dailyPassage(best, worry.dateKey), theme };
 }

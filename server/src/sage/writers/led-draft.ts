@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { Theme } from '@daily-wisdom/core/passages';
 import { assembled } from '../prompt/conversation';
 import { pointOf } from '../prompt/points';
 import { firstSentence, sentenceGrammar } from '../prompt/sentences';
@@ -19,6 +20,22 @@ const FLAG_GRAMMAR = 'root ::= " true" | " false"';
 const GIST_GRAMMAR = `root ::= " " [A-Za-z0-9 ,'\\x2D]+ "\\"" [,]`;
 const GIST_LETTERS = 70;
 
+/** How the gist starts where the theme is clear. A small model alone takes a euphemism literally. */
+const FEELINGS: Record<Theme, string> = {
+  anxiety: 'afraid',
+  anger: 'angry',
+  grief: 'grief',
+  loneliness: 'lonely',
+  'self-doubt': 'not good enough',
+  comparison: 'left behind',
+  overwork: 'exhausted',
+  conflict: 'hurt',
+  regret: 'regret',
+  craving: 'torn',
+  change: 'unsettled',
+  purpose: 'lost',
+};
+
 function wholeFlag(text: string): string | null {
   return text.endsWith('e') ? text : null;
 }
@@ -33,19 +50,21 @@ function wholeGist(text: string): string | null {
  * so the passage comes late. Keys and first words are given, since it reads faster than it writes.
  */
 export async function ledDraft(brief: Brief, continueReply: ContinueReply): Promise<string> {
-  const { guideId, language } = brief;
-  const { leads, guideLeads, endings } = VOICES[language];
+  const { guideId, language, theme } = brief;
+  const { leads, guideLeads, griefLeads, endings } = VOICES[language];
   const firstWords = { ...leads, ...guideLeads[guideId] };
+  if (theme === 'grief') firstWords.comfort = griefLeads;
 
   const flag = await continueReply('{"crisis":', FLAG_GRAMMAR, wholeFlag);
   if (flag === ' true') return JSON.stringify({ crisis: true });
-  await continueReply(', "gist": "feels', GIST_GRAMMAR, wholeGist);
+  const feeling = theme ? ` ${FEELINGS[theme]} because` : '';
+  await continueReply(`, "gist": "feels${feeling}`, GIST_GRAMMAR, wholeGist);
 
   const sentences = { heard: '', comfort: '', practice: '', meaning: '' };
   for (const name of ['heard', 'practice', 'meaning', 'comfort'] as const) {
     const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
     const passage =
-      name === 'meaning' ? `"passage": ${JSON.stringify(pointOf(brief.passage))}, ` : '';
+      name === 'meaning' ? `"passage": ${JSON.stringify(pointOf(brief.passage, language))}, ` : '';
     const rest = await continueReply(
       `", ${passage}"${name}": "${lead}`,
       sentenceGrammar(language, lead, endings?.[name]),

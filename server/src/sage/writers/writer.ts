@@ -1,6 +1,6 @@
 import type { GuideId } from '@daily-wisdom/core/guides';
 import type { Language } from '@daily-wisdom/core/languages';
-import type { Passage } from '@daily-wisdom/core/passages';
+import type { Passage, Theme } from '@daily-wisdom/core/passages';
 import type { SageStatus } from '../sage';
 
 /** What one reflection is written from. */
@@ -11,6 +11,8 @@ export interface Brief {
   ownWords: string;
   mood: number | null;
   passage: Passage;
+  /** What the note is about, where that is clear. */
+  theme?: Theme;
 }
 
 export interface Writer {
