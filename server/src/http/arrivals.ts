@@ -1,6 +1,14 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { batched, batchNow, place } from '../db/batched';
-import { entitlements, requestCounts, sessions, users } from '../db/schema';
+import { jsonRow } from '../db/json';
+import {
+  entitlements,
+  requestCounts,
+  sessions,
+  users,
+  type EntitlementRow,
+  type UserRow,
+} from '../db/schema';
 
 /** Counts a request against its client and finds its sender. */
 export const announce = batched({
@@ -24,8 +32,8 @@ export const announce = batched({
         count: sql<number>`(counted.count + 1 - row_number() over (partition by client order by place desc))::int`,
         windowEndsAt: sql`counted.window_ends_at`.mapWith(requestCounts.windowEndsAt),
         sessionEndsAt: sessions.expiresAt,
-        user: users,
-        entitlement: entitlements,
+        user: jsonRow(users) as SQL<UserRow | null>,
+        entitlement: jsonRow(entitlements) as SQL<EntitlementRow | null>,
       })
       .from(sql`asked join counted on client_digest = client`)
       .leftJoin(

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { digest, keyedDigest } from '../digest';
+import { digest } from '../digest';
 import type { Member } from '../features/account/account';
 import { renewSession } from '../features/sign-in/sessions';
 import type { Api } from './api';
@@ -41,7 +41,7 @@ export function addGate(api: Api, context: Context): void {
     const tokenDigest = tokenDigestOf(request);
     const found = await announce(context.db, {
       // A socket that has already closed has no address.
-      client: keyedDigest(settings.SECRET, rate, normalizeIP(request.ip ?? '')),
+      client: digest(`${rate} ${normalizeIP(request.ip ?? '')} ${settings.SECRET}`),
       token: tokenDigest,
       now,
     });

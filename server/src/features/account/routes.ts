@@ -35,8 +35,7 @@ export function accountRoutes(api: Api, context: Context): void {
     '/me',
     { schema: { summary: 'Erase the account and all its data', response: NO_CONTENT } },
     async ({ member, log }, reply) => {
-      await revokeAppleTokens(context, member.user.id, log);
-      await deleteAccount(context, member.user);
+      await revokeAppleTokens(context, await deleteAccount(context, member.user), log);
       return reply.code(204).send(null);
     },
   );

@@ -7,6 +7,7 @@ import { DEFAULT_REMINDER_TIME } from '@daily-wisdom/core/limits';
 import type { Context } from '../../context';
 import { batched, place, type Call } from '../../db/batched';
 import type { Database } from '../../db/database';
+import { jsonRow } from '../../db/json';
 import { users, type UserRow } from '../../db/schema';
 import { Refusal } from '../../http/refusal';
 import { isKnownZone, movedTo } from './calendar';
@@ -81,7 +82,7 @@ const updateUser = batched<string, { place: number; user: UserRow }>({
     return after({
       users: sql`update users set ${sql.raw(changes.join())} from asked where id = user_id returning users.*`,
     })
-      .select({ place, user: users })
+      .select({ place, user: jsonRow(users) })
       .from(sql`asked`)
       .innerJoin(users, eq(users.id, sql`user_id`));
   },

@@ -1,9 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { compactDecrypt, CompactEncrypt, decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { batched, place } from '../../db/batched';
 import { keyedDigest } from '../../digest';
 import { after, MINUTE_MS } from '../../durations';
 import { Refusal } from '../../http/refusal';
@@ -56,25 +54,13 @@ export async function sealedRefreshToken(
     .encrypt(sealingKey(context));
 }
 
-const selectTokens = batched({
-  name: 'select_refresh_tokens',
-  fields: { userId: 'uuid' },
-  query: (after) =>
-    after()
-      .select({ place, sealed: sql<string[]>`array_agg(refresh_token)` })
-      .from(sql`asked join identities using (user_id)`)
-      .where(sql`refresh_token is not null`)
-      .groupBy(sql`place`),
-});
-
-/** Tells Apple that the account is ending. Its deletion must go ahead whatever Apple says. */
+/** Tells Apple that an account has ended. Its deletion stands whatever Apple says. */
 export async function revokeAppleTokens(
   context: Context,
-  userId: string,
+  sealedTokens: string[],
   log: FastifyBaseLogger,
 ): Promise<void> {
-  const linked = await selectTokens(context.db, { userId });
-  for (const refreshToken of linked?.sealed ?? []) {
+  for (const refreshToken of sealedTokens) {
     try {
       const { plaintext } = await compactDecrypt(refreshToken, sealingKey(context));
       const token = Buffer.from(plaintext).toString();

@@ -3,6 +3,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Session } from '@daily-wisdom/core/contracts/auth';
 import type { Context } from '../../context';
 import { batched, place, type After, type Call } from '../../db/batched';
+import { jsonRow } from '../../db/json';
 import type { Preparable } from '../../db/prepared';
 import { entitlements, sessions, users } from '../../db/schema';
 import { digest } from '../../digest';
@@ -26,7 +27,7 @@ export function sessionsFor(
     insert into sessions (token_digest, user_id, expires_at)
     select token_digest, users.id, session_ends_at from asked join users on ${isTheirs}`;
   return after({ ...steps, opened })
-    .select({ place, user: users, entitlement: entitlements })
+    .select({ place, user: jsonRow(users), entitlement: jsonRow(entitlements) })
     .from(sql`asked`)
     .innerJoin(users, isTheirs)
     .leftJoin(entitlements, eq(entitlements.userId, users.id));
