@@ -40,32 +40,38 @@ const selectPage = prepared('select_feed', ['readers', 'reporter'], (db, { reade
     .from(sql`(select) as once`);
 });
 
-/** Each reader's page, or null for one who has reported something on it. */
-async function pagesFor(
+interface Reader {
+  id: string;
+  postsLeft: number;
+}
+
+/** Each reader's feed, or null for one who has reported something in it. Equal feeds are one reply. */
+async function feedsFor(
   db: Database,
-  readers: readonly string[],
+  readers: readonly Reader[],
   reporter: string | null = null,
-): Promise<(Message[] | null)[]> {
+): Promise<(Feed | null)[]> {
   const [{ messages, marks } = { messages: [], marks: [] }] = await selectPage(db, {
-    readers,
+    readers: readers.map(({ id }) => id),
     reporter,
   });
-  return marks.map(({ warmed, hasReported }) =>
-    hasReported
-      ? null
-      : messages.map((message) =>
-          warmed.includes(message.id) ? { ...message, warmed: true } : message,
-        ),
-  );
+  const feeds: Record<string, Feed> = {};
+  return readers.map(({ postsLeft }, index) => {
+    const { warmed, hasReported } = marks[index] ?? { warmed: [], hasReported: false };
+    if (hasReported) return null;
+    const marked = (message: Message): Message =>
+      warmed.includes(message.id) ? { ...message, warmed: true } : message;
+    const key = [postsLeft, ...warmed].join();
+    return (feeds[key] ??= Object.freeze({ messages: messages.map(marked), postsLeft }));
+  });
 }
 
 /** Nearly everyone sees the same messages, so those who ask together share one reading of them. */
-const commonPage = together(pagesFor);
+const commonFeed = together(feedsFor);
 
-export async function feedFor({ db, now }: Context, reader: UserRow): Promise<Feed> {
-  const posted =
-    reader.postDay && reader.postDay === countedDay(reader, now()) ? reader.postsOnDay : 0;
-  const messages =
-    (await commonPage(db, reader.id)) ?? (await pagesFor(db, [reader.id], reader.id))[0];
-  return { messages: messages ?? [], postsLeft: POSTS_PER_DAY - posted };
+export async function feedFor({ db, now }: Context, user: UserRow): Promise<Feed> {
+  const posted = user.postDay && user.postDay === countedDay(user, now()) ? user.postsOnDay : 0;
+  const reader = { id: user.id, postsLeft: POSTS_PER_DAY - posted };
+  const feed = (await commonFeed(db, reader)) ?? (await feedsFor(db, [reader], user.id))[0];
+  return feed ?? { messages: [], postsLeft: reader.postsLeft };
 }
