@@ -99,7 +99,7 @@ describe.each(LANGUAGES)('the voice of %s', (language) => {
       const model = scripted(...ENGLISH);
       await ledDraft(brief({ language, guideId }), model.write);
       const parsed = model.grammars.map((grammar) => llama.createGrammar({ grammar }));
-      expect(await Promise.all(parsed)).toHaveLength(ENGLISH.length);
+      expect(await Promise.all(parsed)).toHaveLength(VOICES[language].statesPoint ? 5 : 6);
     }
   });
 });
@@ -117,5 +117,27 @@ it('meets grief with its own comfort, whoever the guide is', async () => {
   await ledDraft(brief({ guideId: 'confucius', theme: 'grief' }), model.write);
   const { gist, comfort } = JSON.parse(`${model.reply}"}`);
   expect(gist).toMatch(/^feels grief because/);
-  expect(VOICES.en.griefLeads.map((lead) => `${lead} rest.`)).toContain(comfort);
+  expect(VOICES.en.griefLeads.comfort.map((lead) => `${lead} rest.`)).toContain(comfort);
+});
+
+it.each(['つらいです。', 'つらいですね。'])('ends %s in sympathy, once', async (heard) => {
+  const model = scripted(
+    ' false',
+    'tired",',
+    heard,
+    'みましょう。',
+    '伝えています。',
+    '大丈夫です。',
+  );
+  const { reflection } = JSON.parse(await ledDraft(brief({ language: 'ja' }), model.write));
+  expect(reflection).toMatch(/^つらいですね。この一節は/);
+});
+
+it('states the point in Hindi, and has the model go on from it', async () => {
+  const model = scripted(' false', 'tired",', 'यह कठिन है।', ' देखिए।', ' आराम दीजिए।');
+  const asked = brief({ language: 'hi' });
+  const { reflection } = JSON.parse(await ledDraft(asked, model.write));
+  const { meaning, comfort } = JSON.parse(`${model.reply}"}`);
+  expect(meaning).toBe(`यह अंश याद दिलाता है कि ${pointOf(asked.passage, 'hi')}`);
+  expect(reflection).toBe(`यह कठिन है। ${meaning} ${comfort}`);
 });

@@ -30,11 +30,10 @@ export const SCRIPTS: ByLanguage<Script> = {
  * The GBNF grammar for a sentence in the language's own script, with no quotation in it. It lets
  * the JSON string close, because a model writes its last full stop and that quote as one token.
  */
-export function sentenceGrammar(language: Language, lead: string, ending?: string): string {
+export function sentenceGrammar(language: Language, lead: string): string {
   const { letters, stop, wordGap } = SCRIPTS[language];
   const gap = lead && wordGap ? '" "' : '';
-  const inside = `${letters}A-Z0-9 ,%\\x2D`;
-  const rest = ending ? `[${inside}]+ "${ending}${stop}"` : `[${inside}${stop}]+`;
+  const rest = `[${letters}A-Z0-9 ,%\\x2D${stop}]+`;
   return `root ::= ${gap} [${letters}0-9] ${rest} "\\"" [,}]`;
 }
 

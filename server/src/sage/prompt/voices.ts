@@ -60,10 +60,12 @@ interface Voice {
   leads: Choices<'heard' | 'meaning'>;
   /** These keep the comfort in the guide's spirit, and the practice small and harmless. */
   guideLeads: Record<GuideId, Choices<'comfort' | 'practice'>>;
-  /** The comfort for someone in grief, whom a guide's usual hopefulness can hurt. */
-  griefLeads: string[];
-  /** A last word that a sentence must have. In Japanese it turns an echo into sympathy. */
-  endings?: Partial<Sentences>;
+  /** For someone in grief, whom a wrong detail or a guide's usual hopefulness hurts most. */
+  griefLeads: Choices<'comfort'> & Partial<Choices<'heard'>>;
+  /** A last word for the first sentence. In Japanese it turns an echo into sympathy. */
+  sympathy?: string;
+  /** The passage's point is stated as it is: in this script a model only copies it, and slowly. */
+  statesPoint?: boolean;
 }
 
 export const VOICES: ByLanguage<Voice> = { ko, en, ja, zh, es, pt, hi, th, vi };

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Theme } from '@daily-wisdom/core/passages';
 import { assembled } from '../prompt/conversation';
 import { pointOf } from '../prompt/points';
-import { firstSentence, sentenceGrammar } from '../prompt/sentences';
+import { firstSentence, SCRIPTS, sentenceGrammar } from '../prompt/sentences';
 import { VOICES } from '../prompt/voices';
 import type { Brief } from './writer';
 
@@ -51,9 +51,10 @@ function wholeGist(text: string): string | null {
  */
 export async function ledDraft(brief: Brief, continueReply: ContinueReply): Promise<string> {
   const { guideId, language, theme } = brief;
-  const { leads, guideLeads, griefLeads, endings } = VOICES[language];
-  const firstWords = { ...leads, ...guideLeads[guideId] };
-  if (theme === 'grief') firstWords.comfort = griefLeads;
+  const { leads, guideLeads, griefLeads, sympathy = '', statesPoint } = VOICES[language];
+  const { stop, wordGap } = SCRIPTS[language];
+  const firstWords = { ...leads, ...guideLeads[guideId], ...(theme === 'grief' && griefLeads) };
+  const point = pointOf(brief.passage, language);
 
   const flag = await continueReply('{"crisis":', FLAG_GRAMMAR, wholeFlag);
   if (flag === ' true') return JSON.stringify({ crisis: true });
@@ -61,17 +62,25 @@ export async function ledDraft(brief: Brief, continueReply: ContinueReply): Prom
   await continueReply(`, "gist": "feels${feeling}`, GIST_GRAMMAR, wholeGist);
 
   const sentences = { heard: '', comfort: '', practice: '', meaning: '' };
+  let given = '';
   for (const name of ['heard', 'practice', 'meaning', 'comfort'] as const) {
     const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
-    const passage =
-      name === 'meaning' ? `"passage": ${JSON.stringify(pointOf(brief.passage, language))}, ` : '';
+    if (name === 'meaning' && statesPoint) {
+      sentences.meaning = lead + wordGap + point;
+      given = `"meaning": ${JSON.stringify(sentences.meaning)}, `;
+      continue;
+    }
+    const passage = name === 'meaning' ? `"passage": ${JSON.stringify(point)}, ` : '';
     const rest = await continueReply(
-      `", ${passage}"${name}": "${lead}`,
-      sentenceGrammar(language, lead, endings?.[name]),
+      `", ${given}${passage}"${name}": "${lead}`,
+      sentenceGrammar(language, lead),
       (text) => firstSentence(text, language),
     );
     if (rest === null) return '';
     sentences[name] = lead + rest;
+  }
+  if (!sentences.heard.endsWith(sympathy + stop)) {
+    sentences.heard = sentences.heard.slice(0, -stop.length) + sympathy + stop;
   }
   return JSON.stringify(assembled(sentences, language));
 }
