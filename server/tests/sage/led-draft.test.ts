@@ -99,7 +99,7 @@ describe.each(LANGUAGES)('the voice of %s', (language) => {
       const model = scripted(...ENGLISH);
       await ledDraft(brief({ language, guideId }), model.write);
       const parsed = model.grammars.map((grammar) => llama.createGrammar({ grammar }));
-      expect(await Promise.all(parsed)).toHaveLength(VOICES[language].statesPoint ? 5 : 6);
+      expect(await Promise.all(parsed)).toHaveLength('afterPoint' in VOICES[language] ? 5 : 6);
     }
   });
 });
@@ -121,23 +121,22 @@ it('meets grief with its own comfort, whoever the guide is', async () => {
 });
 
 it.each(['つらいです。', 'つらいですね。'])('ends %s in sympathy, once', async (heard) => {
-  const model = scripted(
-    ' false',
-    'tired",',
-    heard,
-    'みましょう。',
-    '伝えています。',
-    '大丈夫です。',
-  );
+  const model = scripted(' false', 'tired",', heard, 'みましょう。', '大丈夫です。');
   const { reflection } = JSON.parse(await ledDraft(brief({ language: 'ja' }), model.write));
   expect(reflection).toMatch(/^つらいですね。この一節は/);
 });
 
-it('states the point in Hindi, and has the model go on from it', async () => {
-  const model = scripted(' false', 'tired",', 'यह कठिन है।', ' देखिए।', ' आराम दीजिए।');
-  const asked = brief({ language: 'hi' });
-  const { reflection } = JSON.parse(await ledDraft(asked, model.write));
-  const { meaning, comfort } = JSON.parse(`${model.reply}"}`);
-  expect(meaning).toBe(`यह अंश याद दिलाता है कि ${pointOf(asked.passage, 'hi')}`);
-  expect(reflection).toBe(`यह कठिन है। ${meaning} ${comfort}`);
-});
+it.each([
+  ['hi', 'यह अंश याद दिलाता है कि ', '।'],
+  ['ko', '이 구절은 ', '고 말해요.'],
+] as const)(
+  'states the point in %s, and has the model go on from it',
+  async (language, start, end) => {
+    const model = scripted(' false', 'tired",', 'a",', 'b",', 'c",');
+    const asked = brief({ language });
+    const { reflection } = JSON.parse(await ledDraft(asked, model.write));
+    const { heard, meaning, comfort } = JSON.parse(`${model.reply}"}`);
+    expect(meaning).toBe(start + pointOf(asked.passage, language).slice(0, -1) + end);
+    expect(reflection).toBe(`${heard} ${meaning} ${comfort}`);
+  },
+);

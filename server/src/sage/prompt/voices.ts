@@ -64,8 +64,11 @@ interface Voice {
   griefLeads: Choices<'comfort'> & Partial<Choices<'heard'>>;
   /** A last word for the first sentence. In Japanese it turns an echo into sympathy. */
   sympathy?: string;
-  /** The passage's point is stated as it is: in this script a model only copies it, and slowly. */
-  statesPoint?: boolean;
+  /**
+   * Where this is given, the meaning is its lead, the passage's point and these words. In such a
+   * script a small model only copies the point, slowly, and at times spoils its grammar.
+   */
+  afterPoint?: string;
 }
 
 export const VOICES: ByLanguage<Voice> = { ko, en, ja, zh, es, pt, hi, th, vi };

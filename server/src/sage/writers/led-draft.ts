@@ -44,6 +44,11 @@ function wholeGist(text: string): string | null {
   return text.includes('"') || text.length > GIST_LETTERS ? text.replace(/".*/, '') : null;
 }
 
+function endingIn(sentence: string, words: string, stop: string): string {
+  const body = sentence.slice(0, sentence.length - stop.length);
+  return body.endsWith(words) ? sentence : body + words + stop;
+}
+
 /**
  * One draft as JSON text, written a sentence at a time. A small model reads a note better once it
  * has put the gist into English. Having seen the passage, it explains that and forgets the person,
@@ -51,7 +56,7 @@ function wholeGist(text: string): string | null {
  */
 export async function ledDraft(brief: Brief, continueReply: ContinueReply): Promise<string> {
   const { guideId, language, theme } = brief;
-  const { leads, guideLeads, griefLeads, sympathy = '', statesPoint } = VOICES[language];
+  const { leads, guideLeads, griefLeads, sympathy = '', afterPoint } = VOICES[language];
   const { stop, wordGap } = SCRIPTS[language];
   const firstWords = { ...leads, ...guideLeads[guideId], ...(theme === 'grief' && griefLeads) };
   const point = pointOf(brief.passage, language);
@@ -65,8 +70,8 @@ export async function ledDraft(brief: Brief, continueReply: ContinueReply): Prom
   let given = '';
   for (const name of ['heard', 'practice', 'meaning', 'comfort'] as const) {
     const lead = firstWords[name][randomInt(firstWords[name].length)] ?? '';
-    if (name === 'meaning' && statesPoint) {
-      sentences.meaning = lead + wordGap + point;
+    if (name === 'meaning' && afterPoint !== undefined) {
+      sentences.meaning = endingIn(lead + wordGap + point, afterPoint, stop);
       given = `"meaning": ${JSON.stringify(sentences.meaning)}, `;
       continue;
     }
@@ -79,8 +84,6 @@ export async function ledDraft(brief: Brief, continueReply: ContinueReply): Prom
     if (rest === null) return '';
     sentences[name] = lead + rest;
   }
-  if (!sentences.heard.endsWith(sympathy + stop)) {
-    sentences.heard = sentences.heard.slice(0, -stop.length) + sympathy + stop;
-  }
+  sentences.heard = endingIn(sentences.heard, sympathy, stop);
   return JSON.stringify(assembled(sentences, language));
 }

@@ -9,7 +9,7 @@ import { readTokens, restorePrefix, type Prefix } from './prefix-store';
 import type { Brief, Writer } from './writer';
 
 /** A sentence that has run this long is a loop. */
-const MAX_SENTENCE_TOKENS = 100;
+const MAX_SENTENCE_TOKENS = 80;
 /** A longer note is abridged, or a slow machine would run out of time on it at every try. */
 const NOTE_READING_MS = 3000;
 /** The least holds about 400 letters of English. The most leaves the context room for a draft. */
