@@ -6,7 +6,7 @@ import type { Database } from './database';
 import { prepared, type Preparable } from './prepared';
 
 /** Larger batches make all requests move as one, so that this process and PostgreSQL take turns idling. */
-const BATCH_SIZE = 5;
+const BATCH_SIZE = 8;
 const OPTIONS = { cache: false, maxBatchSize: BATCH_SIZE, batchScheduleFn: setImmediate };
 /** SQL states that one call can bring on all (bad data, a constraint, a deadlock), writing nothing. */
 const ONE_CALLS_FAULT = /^(22|23|40)/;
