@@ -6,7 +6,7 @@ import { abridged } from './abridge';
 import type { ChatModel } from './chat-model';
 import { ledDraft, type ContinueReply } from './led-draft';
 import { readTokens, restorePrefix, type Prefix } from './prefix-store';
-import type { Brief, Writer } from './writer';
+import type { Writer } from './writer';
 
 /** A sentence that has run this long is a loop. */
 const MAX_SENTENCE_TOKENS = 80;
