@@ -40,7 +40,8 @@ export function addGate(api: Api, context: Context): void {
     const now = context.now();
     const tokenDigest = tokenDigestOf(request);
     const found = await announce(context.db, {
-      // A socket that has already closed has no address.
+      // A socket that has already closed has no address. This key lasts a minute and is made for
+      // every request, so it takes one hash in place of the slower `keyedDigest`.
       client: digest(`${rate} ${normalizeIP(request.ip ?? '')} ${settings.SECRET}`),
       token: tokenDigest,
       now,
